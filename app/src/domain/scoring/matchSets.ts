@@ -24,6 +24,11 @@ export function countGames({ sets, unfinishedSet }: MatchSets): TeamCounts {
   return games;
 }
 
+/** Returns the finished sets, followed by the unfinished one if there is one. */
+export function listPlayedSets({ sets, unfinishedSet }: MatchSets): SetScore[] {
+  return unfinishedSet ? [...sets, unfinishedSet] : sets;
+}
+
 export function isSuperTieBreakSet(set: SetScore): boolean {
   return set.tieBreak !== undefined && set.us + set.them <= 1;
 }

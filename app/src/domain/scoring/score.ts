@@ -1,6 +1,7 @@
 import type { DeuceRule, MatchFormat, SetScore, Team, TeamCounts } from './types';
 
 export const SETS_TO_WIN = 2;
+export const SET_INDEXES = [0, 1, 2];
 export const GAMES_TO_WIN = 6;
 export const TIE_BREAK_POINTS_TO_WIN = 7;
 export const SUPER_TIE_BREAK_POINTS_TO_WIN = 10;
@@ -83,8 +84,12 @@ export function getLeader(counts: TeamCounts): Team | null {
   return counts.us > counts.them ? 'us' : 'them';
 }
 
+export function isSetWonByUs(finishedSet: SetScore): boolean {
+  return finishedSet.us > finishedSet.them;
+}
+
 export function countSetsWon(finishedSets: SetScore[]): TeamCounts {
-  const wonCount = finishedSets.filter((set) => set.us > set.them).length;
+  const wonCount = finishedSets.filter(isSetWonByUs).length;
   return { us: wonCount, them: finishedSets.length - wonCount };
 }
 

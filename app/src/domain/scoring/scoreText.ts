@@ -1,5 +1,5 @@
 import type { MatchSets } from '../matches/types';
-import { isSuperTieBreakSet } from './matchSets';
+import { isSuperTieBreakSet, listPlayedSets } from './matchSets';
 import { getLeader, type Score } from './score';
 import type { SetScore, Team, TeamCounts } from './types';
 
@@ -21,8 +21,8 @@ export function formatSetScore(set: SetScore): string {
 }
 
 /** Formats all sets, as `7–6(5) 4–3`. The text is empty before the first game ends. */
-export function formatMatchScore({ sets, unfinishedSet }: MatchSets): string {
-  return (unfinishedSet ? [...sets, unfinishedSet] : sets).map(formatSetScore).join(' ');
+export function formatMatchScore(matchSets: MatchSets): string {
+  return listPlayedSets(matchSets).map(formatSetScore).join(' ');
 }
 
 export function formatCounts({ us, them }: TeamCounts): string {

@@ -1,5 +1,5 @@
 import { replayPoints, type PlayedPoint } from '../scoring/replayLog';
-import { createInitialScore } from '../scoring/score';
+import { createInitialScore, isSetWonByUs } from '../scoring/score';
 import type { MatchFormat, MatchLog, PointEvent } from '../scoring/types';
 import type { MatchSummary } from './matchSummary';
 import { summarizePoints } from './summarizePoints';
@@ -42,7 +42,7 @@ function findLongestPointRun(playedPoints: PlayedPoint[]): number {
 
 function findLargestComeback(playedPoints: PlayedPoint[]): number {
   const finishedSets = playedPoints.at(-1)?.scoreAfter.sets ?? [];
-  const isSetWon = finishedSets.map((set) => set.us > set.them);
+  const isSetWon = finishedSets.map(isSetWonByUs);
   let largestDeficit = 0;
   for (const { scoreBefore } of playedPoints) {
     const deficit = scoreBefore.games.them - scoreBefore.games.us;

@@ -46,6 +46,17 @@ export function sumWinCounts<Item>(
   return { wonCount, totalCount };
 }
 
+export function sumRate<Item>(
+  items: readonly Item[],
+  getCount: (item: Item) => WinCount | undefined,
+): Rate {
+  return toRate(sumWinCounts(items, getCount));
+}
+
+export function countLost({ wonCount, totalCount }: WinCount): number {
+  return totalCount - wonCount;
+}
+
 export function subtractWinCount(whole: WinCount, part: WinCount): WinCount {
   return {
     wonCount: whole.wonCount - part.wonCount,
