@@ -1,0 +1,18 @@
+import { once } from 'es-toolkit';
+import type { FastifyInstance } from 'fastify';
+
+import type { Storage } from './dependencies';
+
+/** On SIGINT or SIGTERM, finishes the requests in progress and then closes `storage`. */
+export function closeOnSignal(server: FastifyInstance, storage: Storage): void {
+  // npm forwards a signal that the whole process group has received, so it can arrive twice.
+  const shutDown = once(async () => {
+    server.log.info('Shutting down');
+    // Otherwise a connection that is in use would stay open for the full keep-alive period.
+    server.server.keepAliveTimeout = 1;
+    await server.close();
+    await storage.close();
+  });
+  process.on('SIGINT', shutDown);
+  process.on('SIGTERM', shutDown);
+}
