@@ -20,7 +20,7 @@ export function createShotProfile(hasImprovedBandeja: boolean): ShotProfile {
     { type: 'smash', winner: 23, error: 9, setupTypes: ['lob', 'volley', 'bandeja'] },
     { type: 'bandeja', ...bandejaWeights, setupTypes: ['volley', 'bandeja'] },
     { type: 'lob', winner: 6, error: 8, setupTypes: ['backhand', 'forehand'] },
-    { type: 'serve', winner: 9, error: 8, setupTypes: [] },
+    { type: 'serve', winner: 8, error: 10, setupTypes: [] },
   ];
 }
 

@@ -1,3 +1,5 @@
+import { orderBy, uniqBy } from 'es-toolkit';
+
 import { listComparisons, type Comparison, type InsightSubject } from './insightComparisons';
 import type { WinCount } from './matchSummary';
 import { SHOT_ADVICE } from './shotAdvice';
@@ -17,16 +19,25 @@ export type Insight = InsightSubject & { isPositive: boolean; title: string; tex
  * shot with its drill, or nothing if no shot type has an accuracy.
  */
 export function findInsights(scope: StatsScope): Insight[] {
-  const insights = listComparisons(scope)
+  const differences = listComparisons(scope)
     .map((comparison) => ({
       comparison,
       zScore: computeZScore(comparison.sample, comparison.baseline),
     }))
-    .filter(({ zScore }) => Math.abs(zScore) >= MIN_Z_SCORE)
-    .sort((first, second) => Math.abs(second.zScore) - Math.abs(first.zScore))
-    .slice(0, MAX_INSIGHT_COUNT)
-    .map(({ comparison, zScore }) => describeDifference(comparison, zScore > 0));
-  return insights.length > 0 ? insights : describeWeakestShot(scope);
+    .filter(({ zScore }) => Math.abs(zScore) >= MIN_Z_SCORE);
+  if (differences.length === 0) return describeWeakestShot(scope);
+
+  const insights = orderBy(
+    differences,
+    [({ zScore }) => Math.abs(zScore), 'zScore'],
+    ['desc', 'desc'],
+  ).map(({ comparison, zScore }) => describeDifference(comparison, zScore > 0));
+  return uniqBy(insights, getTopic).slice(0, MAX_INSIGHT_COUNT);
+}
+
+/** Partners are one topic: a partner above the others implies that the others are below. */
+function getTopic(insight: Insight): string {
+  return insight.kind === 'shotChange' ? insight.shotType : insight.kind;
 }
 
 function describeDifference(comparison: Comparison, isHigher: boolean): Insight {
