@@ -12,6 +12,7 @@ import { summarizeMatch } from '../../src/domain/statistics/summarizeMatch';
 import { buildFormat, buildLog, buildSets, buildShot } from './scoring';
 
 type OutcomeCounts = [winnerCount: number, errorCount: number, inPlayCount?: number];
+export type TagCounts = Partial<Record<ShotType, OutcomeCounts>>;
 
 const RESULT_FIELDS: Record<string, Partial<CompletedMatch>> = {
   W: { result: 'win', sets: buildSets('6-3 6-4') },
@@ -85,7 +86,7 @@ export function buildSummary(overrides: Partial<MatchSummary> = {}): MatchSummar
 }
 
 /** Builds a summary from tags: `{ smash: [4, 1, 2] }` is 4 winners, 1 error and 2 in play. */
-export function buildShotSummary(counts: Partial<Record<ShotType, OutcomeCounts>>): MatchSummary {
+export function buildShotSummary(counts: TagCounts): MatchSummary {
   const shots = SHOT_OUTCOMES.flatMap((outcome, outcomeIndex) =>
     SHOT_TYPES.flatMap((type) =>
       Array.from({ length: counts[type]?.[outcomeIndex] ?? 0 }, () => buildShot(type, outcome)),

@@ -2,6 +2,7 @@ import {
   buildCompletedMatch,
   buildMatchSeries,
   buildShotSummary,
+  type TagCounts,
 } from '../../../test/builders/matches';
 import { buildHistory } from '../../../test/builders/statistics';
 import type { Match } from '../matches/types';
@@ -12,7 +13,7 @@ function computeReport(matches: Match[]) {
   return computeSkillReport(buildHistory(matches), '2027-01-07');
 }
 
-function computeReportWithTags(tags: Parameters<typeof buildShotSummary>[0]) {
+function computeReportWithTags(tags: TagCounts) {
   return computeReport([
     ...buildMatchSeries('WLWL'),
     buildCompletedMatch({ id: 'tagged', summary: buildShotSummary(tags) }),

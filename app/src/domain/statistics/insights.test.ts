@@ -3,15 +3,18 @@ import {
   buildMatchSeries,
   buildShotSummary,
   buildSummary,
+  type TagCounts,
 } from '../../../test/builders/matches';
 import { buildScope } from '../../../test/builders/statistics';
 import { findInsights } from './insights';
 import type { MatchSummary } from './matchSummary';
 import type { Period } from './period';
 
-type Tags = Parameters<typeof buildShotSummary>[0];
-
-function findShotInsights(earlierTags: Tags, recentTags: Tags, period: Period = 'last3Months') {
+function findShotInsights(
+  earlierTags: TagCounts,
+  recentTags: TagCounts,
+  period: Period = 'last3Months',
+) {
   const matches = [
     buildCompletedMatch({ playedDate: '2026-09-01', summary: buildShotSummary(earlierTags) }),
     buildCompletedMatch({ summary: buildShotSummary(recentTags) }),

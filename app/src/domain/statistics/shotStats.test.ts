@@ -3,21 +3,20 @@ import {
   buildMatchSeries,
   buildShotSummary,
   buildSummary,
+  type TagCounts,
 } from '../../../test/builders/matches';
 import { buildScope } from '../../../test/builders/statistics';
 import { computeShotStats } from './shotStats';
 
-type Tags = Parameters<typeof buildShotSummary>[0];
-
-function computeFromTags(tags: Tags) {
+function computeFromTags(tags: TagCounts) {
   return computeShotStats(buildScope([buildCompletedMatch({ summary: buildShotSummary(tags) })]));
 }
 
-function computeSmashStats(tags: Tags) {
+function computeSmashStats(tags: TagCounts) {
   return computeFromTags(tags).shotTypes.find(({ type }) => type === 'smash');
 }
 
-function rankTags(tags: Tags) {
+function rankTags(tags: TagCounts) {
   const { strengths, weaknesses } = computeFromTags(tags);
   return {
     strengths: strengths.map(({ type }) => type),
