@@ -1,0 +1,37 @@
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+
+import { useServices } from '../services/ServicesContext';
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // Offline calls fail at once instead of pausing, and a retry would outlast the timeout.
+      queries: { networkMode: 'always', retry: false, refetchOnReconnect: true },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/** Caches server reads, and refreshes them on foreground and when the network returns. */
+export function QueryProvider({ children }: { children: ReactNode }): ReactNode {
+  const { network } = useServices();
+  const [queryClient] = useState(createQueryClient);
+
+  useEffect(() => network.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [network]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+}

@@ -1,0 +1,15 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+
+import type { ColorName } from '../theme/colors';
+import { useTheme } from '../theme/ThemeContext';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type IconProps = { name: IconName; size?: number; color?: ColorName };
+
+/** Decorative: the control or text beside the icon carries the accessible name. */
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,87 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { toLocalDate } from '../../domain/calendar/localDate';
+import type { Match } from '../../domain/matches/types';
+import { formatMatchScore } from '../../domain/scoring/scoreText';
+import { formatRelativeDay } from '../../format/dates';
+import { useToday } from '../../hooks/useClock';
+import { useTeamNames } from '../../hooks/useTeamNames';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTabNavigation } from '../../navigation/types';
+import { GUTTER } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { IconCircle } from '../IconCircle';
+import { Column, Row } from '../Layout';
+import { Pill } from '../Pill';
+import { ResultBadge } from './ResultBadge';
+
+type MatchProps = { match: Match };
+
+/** A match in any list. It opens Match Detail. */
+export const MatchCard = memo(function MatchCard({ match }: MatchProps): ReactNode {
+  const navigation = useTabNavigation();
+  const today = useToday();
+  const names = useTeamNames(match);
+  const date =
+    match.status === 'completed' ? match.playedDate : toLocalDate(new Date(match.startAt));
+
+  return (
+    <Card
+      onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
+      style={styles.card}
+    >
+      <Row gap={GUTTER}>
+        <StatusSymbol match={match} />
+        <Column fill gap={0}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {names.them}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+            {formatRelativeDay(date, today)}
+            {names.partner !== null && ` · with ${names.partner}`}
+          </AppText>
+        </Column>
+        <StatusText match={match} />
+      </Row>
+    </Card>
+  );
+});
+
+function StatusSymbol({ match }: MatchProps): ReactNode {
+  switch (match.status) {
+    case 'completed':
+      return <ResultBadge result={match.result} />;
+    case 'planned':
+      return <IconCircle name="calendar-outline" />;
+    case 'live':
+      return <IconCircle name="tennisball" />;
+    case 'abandoned':
+      return <IconCircle name="close" color="danger" />;
+  }
+}
+
+function StatusText({ match }: MatchProps): ReactNode {
+  const { formatTime } = useTimeFormat();
+
+  switch (match.status) {
+    case 'completed':
+      return (
+        <AppText variant="bodyStrong" align="right" style={styles.score}>
+          {formatMatchScore(match)}
+        </AppText>
+      );
+    case 'planned':
+      return <AppText variant="bodyStrong">{formatTime(new Date(match.startAt))}</AppText>;
+    case 'live':
+      return <Pill label="Live" tone="accent" />;
+    case 'abandoned':
+      return <Pill label="Abandoned" />;
+  }
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: GUTTER },
+  score: { maxWidth: '45%' },
+});

@@ -1,0 +1,18 @@
+import { GearLockerScreen } from '../../screens/profile/gear/GearLockerScreen';
+import { ReminderEditorScreen } from '../../screens/profile/reminders/ReminderEditorScreen';
+import { RemindersScreen } from '../../screens/profile/reminders/RemindersScreen';
+import { Stack } from '../Stack';
+
+export type PreparationRouteParams = {
+  GearLocker: { checklistMatchId: string } | undefined;
+  Reminders: undefined;
+  ReminderEditor: { reminderId?: string; matchId?: string; bookingId?: string } | undefined;
+};
+
+export const preparationRoutes = (
+  <>
+    <Stack.Screen name="GearLocker" component={GearLockerScreen} />
+    <Stack.Screen name="Reminders" component={RemindersScreen} />
+    <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
+  </>
+);
