@@ -1,0 +1,25 @@
+import type { Dialogs, NetworkMonitor, TokenStore } from '@tanteo/app/src/services/types';
+
+const TOKEN_KEY = 'sessionToken';
+
+/** Session storage keeps the token apart from the records, which AsyncStorage puts in local storage. */
+export const browserTokenStore: TokenStore = {
+  getToken: async () => sessionStorage.getItem(TOKEN_KEY),
+  setToken: async (token) => sessionStorage.setItem(TOKEN_KEY, token),
+  clearToken: async () => sessionStorage.removeItem(TOKEN_KEY),
+};
+
+export const browserDialogs: Dialogs = {
+  confirm: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
+};
+
+export const browserNetwork: NetworkMonitor = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    const notifyListener = (): void => listener(navigator.onLine);
+    window.addEventListener('online', notifyListener, { signal: controller.signal });
+    window.addEventListener('offline', notifyListener, { signal: controller.signal });
+    notifyListener();
+    return () => controller.abort();
+  },
+};

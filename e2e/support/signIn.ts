@@ -1,0 +1,15 @@
+import { expect, type Page } from '@playwright/test';
+
+import { readLatestMail } from './api';
+import { pressButton } from './app';
+
+/** Completes the open Sign In screen, which submits as soon as the code has six digits. */
+export async function completeSignIn(page: Page, email: string) {
+  const codeField = page.getByRole('textbox', { name: 'Code', exact: true });
+  await page.getByRole('textbox', { name: 'Email', exact: true }).fill(email);
+  await pressButton(page, 'Send Code');
+  await expect(codeField).toBeVisible();
+  const mail = await readLatestMail(email);
+  await codeField.fill(mail.text.match(/\d{6}/)[0]);
+  await expect(codeField).toBeHidden();
+}
