@@ -1,7 +1,10 @@
 import type { ErrorCode } from '@tanteo/contract';
 
-/** `unreachable` covers no connection, a timeout, and a response that is not the API's. */
-export type ApiErrorCode = ErrorCode | 'unreachable';
+/**
+ * `unreachable` covers no connection, a timeout, and a response that is not the API's.
+ * `token_not_stored` means that the token store rejected a new session token.
+ */
+export type ApiErrorCode = ErrorCode | 'unreachable' | 'token_not_stored';
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;

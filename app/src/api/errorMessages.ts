@@ -8,6 +8,7 @@ import { ApiError, type ApiErrorCode } from './apiError';
 
 export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   unreachable: 'The booking service could not be reached. Check your connection and try again.',
+  token_not_stored: 'This phone could not store your sign-in. Send a new code and try again.',
   invalid_request: 'Some details were not accepted. Check them and try again.',
   unauthenticated: 'You have been signed out. Sign in again to continue.',
   invalid_code: 'That code is wrong or has expired. Check it, or send a new one.',

@@ -18,7 +18,7 @@ export type HttpClient = {
 
 export function createHttpClient(
   { baseUrl, adapter }: ApiConnection,
-  tokenStore: TokenStore,
+  tokenStore: Pick<TokenStore, 'getToken'>,
   onUnauthenticated: () => Promise<void>,
 ): HttpClient {
   const client = axios.create({

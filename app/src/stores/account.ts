@@ -1,5 +1,7 @@
-import type { Account } from '@tanteo/contract';
+import type { Account, VerifyResponse } from '@tanteo/contract';
+import { noop } from 'es-toolkit';
 
+import { ApiError } from '../api/apiError';
 import type { TokenStore } from '../services/types';
 import { SINGLETON_ID } from '../storage/collections';
 import type { Stores } from './loadStores';
@@ -10,13 +12,30 @@ export function useAccount(): Account | null {
   return useRecord('accountCache', SINGLETON_ID)?.account ?? null;
 }
 
-export function saveAccount(stores: Stores, account: Account): void {
-  stores.accountCache.save({ id: SINGLETON_ID, account });
+/** Signs in on this phone. If the token cannot be stored, it rejects and nothing changes. */
+export async function saveSignIn(
+  stores: Stores,
+  tokenStore: TokenStore,
+  { token, user }: VerifyResponse,
+): Promise<void> {
+  await tokenStore.setToken(token).catch((error: unknown) => {
+    throw new ApiError('token_not_stored', `setToken failed: ${String(error)}`);
+  });
+  stores.bookingCache.remove(SINGLETON_ID);
+  stores.accountCache.save({ id: SINGLETON_ID, account: user });
+}
+
+/** Ignores an `account` that is not the signed-in one, so a late response signs nobody in. */
+export function updateAccount(stores: Stores, account: Account): void {
+  if (stores.accountCache.getById(SINGLETON_ID)?.account.id === account.id) {
+    stores.accountCache.save({ id: SINGLETON_ID, account });
+  }
 }
 
 /** Signs out on this phone. Personal tracking data is not touched. */
 export async function clearAccount(stores: Stores, tokenStore: TokenStore): Promise<void> {
   stores.bookingCache.remove(SINGLETON_ID);
   stores.accountCache.remove(SINGLETON_ID);
-  await tokenStore.clearToken();
+  // A token that cannot be deleted is unused without the account record, and sign-in replaces it.
+  await tokenStore.clearToken().catch(noop);
 }
