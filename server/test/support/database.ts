@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import { type SQL, sql } from 'drizzle-orm';
+
+import { runWithConnection } from '../../src/database/connection';
+
+const ENV_FILE_PATH = fileURLToPath(new URL('../../../.env', import.meta.url));
+if (existsSync(ENV_FILE_PATH)) {
+  process.loadEnvFile(ENV_FILE_PATH);
+}
+
+const serverUrl = process.env.DATABASE_URL ?? '';
+
+export const hasPostgres = serverUrl !== '';
+
+export type TemporaryDatabase = { url: string; drop: () => Promise<unknown> };
+
+export async function queryRows(
+  databaseUrl: string,
+  query: SQL,
+): Promise<Record<string, unknown>[]> {
+  const { rows } = await runWithConnection(databaseUrl, (database) => database.execute(query));
+  return rows;
+}
+
+/** Creates an empty database on the PostgreSQL server at DATABASE_URL. */
+export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+  const name = `tanteo_test_${randomUUID().replaceAll('-', '')}`;
+  const url = new URL(serverUrl);
+  url.pathname = name;
+  await queryRows(serverUrl, sql`CREATE DATABASE ${sql.identifier(name)}`);
+  return {
+    url: url.href,
+    drop: () => queryRows(serverUrl, sql`DROP DATABASE ${sql.identifier(name)}`),
+  };
+}
