@@ -1,12 +1,15 @@
+import { maxBy } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Instant } from '../domain/calendar/localDate';
 import {
   abandonMatch,
   completeScoredMatch,
   reopenMatch,
+  revertToPlanned,
   startMatch,
 } from '../domain/matches/lifecycle';
-import type { Match, MatchResult, PlannedMatch } from '../domain/matches/types';
+import type { LiveMatch, Match, MatchResult, PlannedMatch } from '../domain/matches/types';
 import { addPoint, createEmptyLog } from '../domain/scoring/matchLog';
 import { getResultFromSets } from '../domain/scoring/matchSets';
 import { replayLog } from '../domain/scoring/replayLog';
@@ -15,16 +18,28 @@ import type { Clock } from '../services/types';
 import type { RecordStorage } from '../storage/recordStorage';
 import type { CollectionStores } from './loadStores';
 
-/** `matchId` stays set after the winning point, until `close`, so that the point can be undone. */
-type LiveMatchState = { matchId: string | null; log: MatchLog };
+type LiveMatchState = {
+  /** Stays set after the winning point, until `close`, so that the point can be undone. */
+  matchId: string | null;
+  log: MatchLog;
+  /** The `startAt` that `start` replaced. It is not stored, so it is `null` after a restart. */
+  plannedStartAt: Instant | null;
+};
 
 export type LiveMatchStore = StoreApi<LiveMatchState> & {
-  /** Does nothing while another match is live. */
+  /** Tells whether a match is open and not yet decided. */
+  isInProgress(): boolean;
+  /** Does nothing while a match is in progress. */
   start(match: PlannedMatch): void;
+  /** Opens a match that is stored as live. Does nothing while a match is in progress. */
+  resume(match: LiveMatch): Promise<void>;
   scorePoint(winner: Team): void;
   editLog(edit: (log: MatchLog) => MatchLog): void;
   finish(result: MatchResult): void;
   discard(): void;
+  /** Makes the match planned again. Does nothing once it has a point. */
+  cancelStart(): void;
+  /** Does nothing while the match is in progress. */
   close(): void;
 };
 
@@ -37,21 +52,42 @@ export async function loadLiveMatchStore(
   recordStorage: RecordStorage,
   clock: Clock,
 ): Promise<LiveMatchStore> {
-  const store = createStore<LiveMatchState>(() => ({ matchId: null, log: createEmptyLog() }));
+  const store = createLiveMatchStore(collections, recordStorage, clock);
+  // An imported backup can add a second live match.
+  const liveMatches = collections.match.getAll().filter((match) => match.status === 'live');
+  const latestMatch = maxBy(liveMatches, (match) => Date.parse(match.startAt));
+  if (latestMatch) await store.resume(latestMatch);
+  store.close();
+  return store;
+}
+
+function createLiveMatchStore(
+  collections: CollectionStores,
+  recordStorage: RecordStorage,
+  clock: Clock,
+): LiveMatchStore {
+  const store = createStore<LiveMatchState>(() => ({
+    matchId: null,
+    log: createEmptyLog(),
+    plannedStartAt: null,
+  }));
 
   function getMatch(): Match | undefined {
     const { matchId } = store.getState();
     return matchId === null ? undefined : collections.match.getById(matchId);
   }
 
-  function saveCompletedMatch(match: Match, result: MatchResult): void {
-    const { log } = store.getState();
-    collections.match.save(completeScoredMatch(match, log, result, collections.mate.getAll()));
+  function isInProgress(): boolean {
+    return getMatch()?.status === 'live';
+  }
+
+  function createCompletedMatch(match: Match, result: MatchResult): Match {
+    return completeScoredMatch(match, store.getState().log, result, collections.mate.getAll());
   }
 
   function completeIfDecided(match: Match): void {
-    const score = replayLog(match.format, store.getState().log);
-    if (score.matchWinner) saveCompletedMatch(match, getResultFromSets(score.sets));
+    const { matchWinner, sets } = replayLog(match.format, store.getState().log);
+    if (matchWinner) collections.match.save(createCompletedMatch(match, getResultFromSets(sets)));
   }
 
   function editLog(edit: (log: MatchLog) => MatchLog): void {
@@ -66,38 +102,41 @@ export async function loadLiveMatchStore(
   }
 
   function closeMatch(): void {
-    store.setState(store.getInitialState());
+    if (!isInProgress()) store.setState(store.getInitialState());
   }
 
-  const storedMatch = collections.match.getAll().find((match) => match.status === 'live');
-  if (storedMatch) {
-    const log = (await recordStorage.readRecord('matchLog', storedMatch.id)) ?? createEmptyLog();
-    store.setState({ matchId: storedMatch.id, log });
-    completeIfDecided(storedMatch);
+  function endMatch(createEndedMatch: (match: LiveMatch) => Match): void {
+    const match = getMatch();
+    if (match?.status === 'live') collections.match.save(createEndedMatch(match));
+    closeMatch();
   }
 
   return {
     ...store,
+    isInProgress,
     editLog,
     close: closeMatch,
     start(match) {
-      if (getMatch()?.status === 'live') return;
+      if (isInProgress()) return;
       collections.match.save(startMatch(match, clock.getNow()));
-      store.setState({ matchId: match.id, log: createEmptyLog() });
+      store.setState({ matchId: match.id, log: createEmptyLog(), plannedStartAt: match.startAt });
+    },
+    async resume(match) {
+      const log = (await recordStorage.readRecord('matchLog', match.id)) ?? createEmptyLog();
+      if (isInProgress()) return;
+      store.setState({ matchId: match.id, log, plannedStartAt: null });
+      completeIfDecided(match);
     },
     scorePoint(winner) {
-      if (getMatch()?.status !== 'live') return;
-      editLog((log) => addPoint(log, winner, clock.getNow().getTime()));
+      if (isInProgress()) editLog((log) => addPoint(log, winner, clock.getNow().getTime()));
     },
-    finish(result) {
-      const match = getMatch();
-      if (match) saveCompletedMatch(match, result);
-      closeMatch();
-    },
-    discard() {
-      const match = getMatch();
-      if (match) collections.match.save(abandonMatch(match, store.getState().log));
-      closeMatch();
+    finish: (result) => endMatch((match) => createCompletedMatch(match, result)),
+    discard: () => endMatch((match) => abandonMatch(match, store.getState().log)),
+    cancelStart() {
+      const { matchId, log, plannedStartAt } = store.getState();
+      if (matchId === null || log.points.length > 0) return;
+      recordStorage.removeRecord('matchLog', matchId);
+      endMatch((match) => revertToPlanned(match, plannedStartAt ?? match.startAt));
     },
   };
 }

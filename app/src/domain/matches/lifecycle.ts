@@ -1,4 +1,4 @@
-import { toLocalDate } from '../calendar/localDate';
+import { toLocalDate, type Instant } from '../calendar/localDate';
 import type { Mate } from '../players/types';
 import { getMatchSets } from '../scoring/matchSets';
 import { replayLog } from '../scoring/replayLog';
@@ -23,6 +23,10 @@ function getMatchDetails(match: Match): MatchDetails {
 
 export function startMatch(match: PlannedMatch, now: Date): LiveMatch {
   return { ...match, status: 'live', startAt: now.toISOString() };
+}
+
+export function revertToPlanned(match: LiveMatch, startAt: Instant): PlannedMatch {
+  return { ...match, status: 'planned', startAt };
 }
 
 export function reopenMatch(match: Match): LiveMatch {
