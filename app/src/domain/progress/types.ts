@@ -1,7 +1,10 @@
 import type { LocalDate } from '../calendar/localDate';
+import type { JournalEntry } from '../journal/types';
+import type { CompletedMatch } from '../matches/types';
 
 export const LOGGED_SESSION_KINDS = ['training', 'recovery'] as const;
 export type LoggedSessionKind = (typeof LOGGED_SESSION_KINDS)[number];
+export type SessionKind = 'match' | LoggedSessionKind;
 
 /** A session that the player logs. Match sessions are derived from completed matches. */
 export type LoggedSession = { id: string; kind: LoggedSessionKind; date: LocalDate };
@@ -19,3 +22,10 @@ export const BADGE_CODES = [
 export type BadgeCode = (typeof BADGE_CODES)[number];
 
 export type EarnedBadge = { id: BadgeCode; earnedDate: LocalDate; isAnnounced: boolean };
+
+/** The records from which XP, streaks and badges are derived, each list in any order. */
+export type ProgressRecords = {
+  matches: readonly CompletedMatch[];
+  sessions: readonly LoggedSession[];
+  journalEntries: readonly JournalEntry[];
+};

@@ -1,0 +1,51 @@
+import { format } from 'date-fns';
+
+import { parseLocalDate, type LocalDate } from '../domain/calendar/localDate';
+import type { Streak } from '../domain/progress/streak';
+import type { SessionKind } from '../domain/progress/types';
+import type { XpEvent } from '../domain/progress/xp';
+import { formatCount } from './numbers';
+
+export const XP_SOURCE_LABELS: Record<XpEvent['source'], string> = {
+  match: 'Match',
+  training: 'Training',
+  recovery: 'Recovery',
+  journal: 'Journal entry',
+};
+
+export function formatXp(points: number): string {
+  return `${formatCount(points)} XP`;
+}
+
+export function formatXpGain(points: number): string {
+  return `+${formatXp(points)}`;
+}
+
+export function formatStreak(dayCount: number): string {
+  return `${formatCount(dayCount)} day streak`;
+}
+
+export function formatStreakState({ dayCount, isTodayActive }: Streak): string {
+  if (isTodayActive) return 'Today counts towards your streak.';
+  if (dayCount > 0) return 'Today is still open. Play or log a session to keep your streak.';
+  return 'Play or log a session today to start a streak.';
+}
+
+/** `Thursday 7 January`. */
+export function formatLongDay(date: LocalDate): string {
+  return format(parseLocalDate(date), 'EEEE d MMMM');
+}
+
+/** `January 2027`. */
+export function formatMonth(date: LocalDate): string {
+  return format(parseLocalDate(date), 'MMMM yyyy');
+}
+
+export function formatWeekdayInitial(date: LocalDate): string {
+  return format(parseLocalDate(date), 'EEEEE');
+}
+
+/** The accessible name of a day in the week strip or the calendar. */
+export function formatDayActivity(date: LocalDate, kind: SessionKind | null): string {
+  return `${formatLongDay(date)}: ${kind === null ? 'No session' : XP_SOURCE_LABELS[kind]}`;
+}
