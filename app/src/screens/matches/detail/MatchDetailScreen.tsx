@@ -1,8 +1,45 @@
 import type { ReactNode } from 'react';
 
+import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import type { TabScreenProps } from '../../../navigation/types';
+import { useRecord } from '../../../stores/StoresContext';
+import { MatchActions } from './MatchActions';
+import { MatchAnalysis } from './MatchAnalysis';
+import { MatchFacts } from './MatchFacts';
+import { MatchOverview } from './MatchOverview';
+import { MatchPreparation } from './MatchPreparation';
+import { ScoringButtons } from './ScoringButtons';
 
-export function MatchDetailScreen(): ReactNode {
-  return <Screen header={<ScreenHeader title="MatchDetail" />}>{null}</Screen>;
+export function MatchDetailScreen({ navigation, route }: TabScreenProps<'MatchDetail'>): ReactNode {
+  const match = useRecord('match', route.params.matchId);
+
+  if (!match) {
+    return (
+      <Screen header={<ScreenHeader title="Match" />}>
+        <EmptyState
+          icon="trash-outline"
+          title="This match was deleted"
+          message="It no longer counts in your statistics."
+          action={{ label: 'Go Back', onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
+
+  const canBeScored = match.status === 'planned' || match.status === 'live';
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Match" />}
+      footer={canBeScored && <ScoringButtons match={match} />}
+    >
+      <MatchOverview match={match} />
+      {canBeScored && <MatchPreparation match={match} />}
+      {match.status === 'completed' && <MatchAnalysis match={match} />}
+      <MatchFacts match={match} />
+      <MatchActions match={match} />
+    </Screen>
+  );
 }

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '../../../components/Banner';
+import { LoadingState } from '../../../components/LoadingState';
+import { TipCard } from '../../../components/TipCard';
+import type { CompletedMatch } from '../../../domain/matches/types';
+import { computeMatchFlow } from '../../../domain/statistics/matchFlow';
+import type { MatchSummary } from '../../../domain/statistics/matchSummary';
+import { useMatchLog } from '../../../hooks/useMatchLog';
+import { GamesCard } from './GamesCard';
+import { MomentumCard } from './MomentumCard';
+import { TeamComparisonCard } from './TeamComparisonCard';
+
+const UNREADABLE_LOG_MESSAGE =
+  'The points of this match could not be read, so its momentum and games are not shown. Its figures still count.';
+
+export function MatchAnalysis({ match }: { match: CompletedMatch }): ReactNode {
+  const { summary } = match;
+  if (summary && summary.points.totalCount > 0) {
+    return <PointAnalysis match={match} summary={summary} />;
+  }
+  return (
+    <>
+      <TeamComparisonCard match={match} />
+      <TipCard
+        icon="pulse-outline"
+        title="Result only"
+        message="This match counts in your win rate, sets and games. Score the next one live to see its momentum, breaks and shots."
+      />
+    </>
+  );
+}
+
+type PointAnalysisProps = { match: CompletedMatch; summary: MatchSummary };
+
+function PointAnalysis({ match, summary }: PointAnalysisProps): ReactNode {
+  const logState = useMatchLog(match.id);
+  if (logState.status === 'loading') return <LoadingState label="Loading the points" />;
+  const flow = logState.status === 'loaded' ? computeMatchFlow(match.format, logState.log) : null;
+
+  return (
+    <>
+      {logState.status === 'missing' && <Banner message={UNREADABLE_LOG_MESSAGE} />}
+      {logState.status === 'failed' && (
+        <Banner
+          tone="danger"
+          message={UNREADABLE_LOG_MESSAGE}
+          action={{ label: 'Try Again', onPress: logState.retry }}
+        />
+      )}
+      {flow && <MomentumCard flow={flow} longestPointRun={summary.longestPointRun} />}
+      <TeamComparisonCard match={match} />
+      {flow && <GamesCard sets={flow.sets} />}
+    </>
+  );
+}

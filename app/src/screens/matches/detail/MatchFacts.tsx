@@ -1,0 +1,45 @@
+import type { Booking } from '@tanteo/contract';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { SectionHeading } from '../../../components/SectionHeading';
+import type { Match } from '../../../domain/matches/types';
+import { formatBookedCourt, formatSlotTimes } from '../../../format/bookingLabels';
+import { formatDay } from '../../../format/dates';
+import { DEUCE_RULE_LABELS, FINAL_SET_FORMAT_LABELS } from '../../../format/matchLabels';
+import { useToday } from '../../../hooks/useClock';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
+import { useTabNavigation } from '../../../navigation/types';
+import { useBooking } from '../../../stores/bookings';
+
+/** The linked booking and the format. */
+export function MatchFacts({ match }: { match: Match }): ReactNode {
+  const booking = useBooking(match.bookingId);
+
+  return (
+    <>
+      <SectionHeading title="Details" />
+      <RowGroup>
+        {booking && <BookingRow booking={booking} />}
+        <ListRow title="At 40–40" value={DEUCE_RULE_LABELS[match.format.deuceRule]} />
+        <ListRow title="Third set" value={FINAL_SET_FORMAT_LABELS[match.format.finalSetFormat]} />
+      </RowGroup>
+    </>
+  );
+}
+
+function BookingRow({ booking }: { booking: Booking }): ReactNode {
+  const navigation = useTabNavigation();
+  const today = useToday();
+  const { formatClockTime } = useTimeFormat();
+
+  return (
+    <ListRow
+      icon="location-outline"
+      title={formatBookedCourt(booking)}
+      subtitle={`${formatDay(booking.localDate, today)} · ${formatSlotTimes(booking, formatClockTime)}`}
+      onPress={() => navigation.navigate('MyBookings')}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { IconCircle } from '../../../components/IconCircle';
+import { Column, Row } from '../../../components/Layout';
+import { ResultBadge } from '../../../components/match/ResultBadge';
+import { Scoreboard } from '../../../components/match/Scoreboard';
+import { toLocalDate } from '../../../domain/calendar/localDate';
+import type { LiveMatch, Match, MatchSets } from '../../../domain/matches/types';
+import { getMatchSets } from '../../../domain/scoring/matchSets';
+import { replayLog } from '../../../domain/scoring/replayLog';
+import { formatMatchScore } from '../../../domain/scoring/scoreText';
+import { formatDay, formatDuration } from '../../../format/dates';
+import { MATCH_TYPE_LABELS, RESULT_LABELS } from '../../../format/matchLabels';
+import { useToday } from '../../../hooks/useClock';
+import { useMatchLog } from '../../../hooks/useMatchLog';
+import { useTeamNames } from '../../../hooks/useTeamNames';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
+import { GUTTER } from '../../../theme/tokens';
+
+const SYMBOL_SIZE = 44;
+const NO_SETS: MatchSets = { sets: [], unfinishedSet: null };
+
+/** The headline and the scoreboard. */
+export function MatchOverview({ match }: { match: Match }): ReactNode {
+  switch (match.status) {
+    case 'planned':
+      return (
+        <ScoreOverview match={match} matchSets={NO_SETS} label="Planned">
+          <IconCircle name="calendar-outline" size={SYMBOL_SIZE} />
+        </ScoreOverview>
+      );
+    case 'live':
+      return <LiveOverview match={match} />;
+    case 'completed':
+      return (
+        <ScoreOverview match={match} matchSets={match} label={RESULT_LABELS[match.result]}>
+          <ResultBadge result={match.result} size={SYMBOL_SIZE} />
+        </ScoreOverview>
+      );
+    case 'abandoned':
+      return (
+        <>
+          <ScoreOverview match={match} matchSets={match} label="Abandoned">
+            <IconCircle name="close" color="danger" size={SYMBOL_SIZE} />
+          </ScoreOverview>
+          <Banner message="This match does not count in your statistics, streak or badges." />
+        </>
+      );
+  }
+}
+
+function LiveOverview({ match }: { match: LiveMatch }): ReactNode {
+  const logState = useMatchLog(match.id);
+  const matchSets =
+    logState.status === 'loaded' ? getMatchSets(replayLog(match.format, logState.log)) : NO_SETS;
+
+  return (
+    <ScoreOverview match={match} matchSets={matchSets} label="Live">
+      <IconCircle name="tennisball" size={SYMBOL_SIZE} />
+    </ScoreOverview>
+  );
+}
+
+type ScoreOverviewProps = {
+  match: Match;
+  matchSets: MatchSets;
+  label: string;
+  /** The symbol beside the headline. */
+  children: ReactNode;
+};
+
+function ScoreOverview({ match, matchSets, label, children }: ScoreOverviewProps): ReactNode {
+  const names = useTeamNames(match);
+  const caption = useMatchCaption(match);
+
+  return (
+    <>
+      <Row gap={GUTTER}>
+        {children}
+        <Column fill gap={0}>
+          <AppText role="heading" variant="title">
+            {`${label} ${formatMatchScore(matchSets)}`.trim()}
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            {caption}
+          </AppText>
+        </Column>
+      </Row>
+      <Scoreboard names={names} sets={matchSets.sets} unfinishedSet={matchSets.unfinishedSet} />
+    </>
+  );
+}
+
+function useMatchCaption(match: Match): string {
+  const today = useToday();
+  const { formatTime } = useTimeFormat();
+  const type = MATCH_TYPE_LABELS[match.type];
+
+  if (match.status !== 'completed') {
+    const start = new Date(match.startAt);
+    return `${formatDay(toLocalDate(start), today)} · ${formatTime(start)} · ${type}`;
+  }
+  const caption = `${formatDay(match.playedDate, today)} · ${type}`;
+  const durationMs = match.summary?.durationMs;
+  return durationMs ? `${caption} · ${formatDuration(durationMs)}` : caption;
+}
