@@ -17,8 +17,9 @@ export function createTextSchema(maxLength: number): z.ZodString {
 export const decimalTextSchema = z
   .string()
   .trim()
-  .regex(/^[+-]?\d+([.,]\d+)?$/, 'Enter a number')
-  .transform((text) => Number(text.replace(',', '.')));
+  .overwrite((text) => text.replace(',', '.').replace('−', '-'))
+  .regex(/^[+-]?(\d+|\d*\.\d+)(e[+-]?\d+)?$/i, 'Enter a number')
+  .transform(Number);
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -59,11 +60,13 @@ export const timeZoneSchema = z
   .trim()
   .refine(isTimeZone, 'Enter a time zone, such as Europe/Madrid');
 
+const YEAR_MESSAGE = 'Use a year from 2000 to 2999';
+
 /** ISO 8601. Requests may carry any offset; responses are in UTC. */
-export const instantSchema = z.iso.datetime({ offset: true });
+export const instantSchema = z.iso.datetime({ offset: true }).startsWith('2', YEAR_MESSAGE);
 
 /** YYYY-MM-DD in the club's time zone. */
-export const localDateSchema = z.iso.date().startsWith('2', 'Use a year from 2000 to 2999');
+export const localDateSchema = z.iso.date().startsWith('2', YEAR_MESSAGE);
 
 /** HH:mm in the club's time zone. */
 export const localTimeSchema = z.iso.time({ precision: -1, error: 'Enter a time as HH:mm' });

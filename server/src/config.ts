@@ -44,3 +44,7 @@ export function parseSettings<Schema extends z.ZodObject>(
   });
   throw new Error(['Invalid settings', ...problems].join('\n  '));
 }
+
+export function readDatabaseUrl(): string {
+  return parseSettings(settingsSchema.pick({ DATABASE_URL: true }), process.env).DATABASE_URL;
+}

@@ -42,6 +42,7 @@ export function createServer(options: ServerOptions): FastifyInstance {
     logger: logStream && createLoggerOptions(logStream),
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: handleError,
+    return503OnClosing: false,
   });
 
   server.setValidatorCompiler(validatorCompiler);
@@ -54,6 +55,9 @@ export function createServer(options: ServerOptions): FastifyInstance {
     throw new ApiError('not_found', 'No route matches this method and path');
   });
   server.addHook('onRequest', removeEmptyBodyContentType);
+  server.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   server.addHook('onResponse', logResponse);
   server.decorateRequest('account');
 

@@ -1,6 +1,8 @@
+import cors from '@fastify/cors';
 import { emailSchema, nameSchema } from '@tanteo/contract';
 import type { Storage } from '@tanteo/server/dependencies';
 import { ApiError } from '@tanteo/server/http/ApiError';
+import type { FastifyInstance } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
@@ -11,8 +13,8 @@ const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
 
 type DevRouteOptions = { storage: Storage; mailer: RecordingMailer };
 
-/** Routes for the browser test runner. Other machines and web pages cannot use them. */
-export const devRoutes: FastifyPluginAsyncZod<DevRouteOptions> = async (server, options) => {
+/** Routes for the browser test runner. They accept only loopback, and have no CORS headers. */
+const devRoutes: FastifyPluginAsyncZod<DevRouteOptions> = async (server, options) => {
   const config = { cors: false } as const;
 
   server.addHook('onRequest', async ({ ip }) => {
@@ -39,3 +41,9 @@ export const devRoutes: FastifyPluginAsyncZod<DevRouteOptions> = async (server, 
     async ({ body }, reply) => reply.status(201).send(await createEmptyClub(options.storage, body)),
   );
 };
+
+/** Also enables CORS on the API, which the browser preview calls from another port. */
+export function registerDevRoutes(server: FastifyInstance, options: DevRouteOptions): void {
+  server.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'] });
+  server.register(devRoutes, options);
+}

@@ -1,4 +1,3 @@
-import cors from '@fastify/cors';
 import { closeOnSignal } from '@tanteo/server/closeOnSignal';
 import { parseSettings, settingsSchema } from '@tanteo/server/config';
 import { createServer } from '@tanteo/server/createServer';
@@ -9,7 +8,7 @@ import type { Mail } from '@tanteo/server/mail/types';
 import { runCommand } from '@tanteo/server/runCommand';
 import { z } from 'zod';
 
-import { devRoutes } from './devRoutes';
+import { registerDevRoutes } from './devRoutes';
 import { buildDevServerOptions } from './devServerOptions';
 import { createMemoryStorage } from './memory/memoryStorage';
 import { createRecordingMailer } from './recordingMailer';
@@ -46,8 +45,7 @@ await runCommand(async () => {
   await seedSampleData(options);
 
   const server = createServer(options);
-  server.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'] });
-  server.register(devRoutes, { storage, mailer });
+  registerDevRoutes(server, { storage, mailer });
   closeOnSignal(server, storage);
   const address = await server.listen({ host: settings.HOST, port: settings.PORT });
 

@@ -13,6 +13,7 @@ declare module 'fastify' {
   }
 }
 
+/** Register as `preParsing`, which runs after the rate limit and before the body is read. */
 type RequestHook = (request: FastifyRequest) => Promise<void>;
 
 export function getTokenHash(request: FastifyRequest): string {

@@ -29,18 +29,18 @@ export const authRoutes: RouteModule = async (server, dependencies) => {
     },
   );
 
-  server.post('/auth/sign-out', { onRequest: requireAccount }, async (request, reply) => {
+  server.post('/auth/sign-out', { preParsing: requireAccount }, async (request, reply) => {
     await storage.sessions.delete(getTokenHash(request));
     return reply.status(204).send();
   });
 
   server.get(
     '/account',
-    { onRequest: requireAccount, schema: { response: { 200: accountSchema } } },
+    { preParsing: requireAccount, schema: { response: { 200: accountSchema } } },
     async ({ account }) => account,
   );
 
-  server.delete('/account', { onRequest: requireAccount }, async ({ account }, reply) => {
+  server.delete('/account', { preParsing: requireAccount }, async ({ account }, reply) => {
     await deleteAccount(dependencies, account.id);
     return reply.status(204).send();
   });

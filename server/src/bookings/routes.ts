@@ -14,7 +14,7 @@ const MAX_LISTED_BOOKING_COUNT = 500;
 
 export const bookingRoutes: RouteModule = async (server, dependencies) => {
   const { bookings } = dependencies.storage;
-  server.addHook('onRequest', createAccountHook(dependencies));
+  server.addHook('preParsing', createAccountHook(dependencies));
 
   server.get(
     '/bookings',

@@ -12,7 +12,7 @@ import type { RouteModule } from '../http/types';
 import { cancelClubBooking, createBlock, getClubDay, releaseBlock } from './clubBookings';
 
 export const managerBookingRoutes: RouteModule = async (server, dependencies) => {
-  server.addHook('onRequest', createManagerHook(dependencies));
+  server.addHook('preParsing', createManagerHook(dependencies));
 
   server.get(
     '/club/bookings',

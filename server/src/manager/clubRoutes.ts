@@ -20,7 +20,7 @@ import { transferClub } from './ownership';
 
 export const managerClubRoutes: RouteModule = async (server, dependencies) => {
   const { storage } = dependencies;
-  server.addHook('onRequest', createManagerHook(dependencies));
+  server.addHook('preParsing', createManagerHook(dependencies));
 
   server.get('/club', { schema: { response: { 200: managedClubSchema } } }, ({ account }) =>
     getManagedClub(storage, getManagedClubId(account)),

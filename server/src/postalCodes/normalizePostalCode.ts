@@ -23,7 +23,7 @@ const CODE_PATTERNS: Record<string, RegExp> = {
 
 /** Returns undefined if `postal` does not have the format of `country`. */
 export function normalizePostalCode({ postal, country }: PostalLocation): string | undefined {
-  const pattern = CODE_PATTERNS[country] ?? new RegExp(`^(?:${country})?([A-Z\\d]{2,16})$`);
+  const pattern = CODE_PATTERNS[country] ?? new RegExp(`^(?:${country}(?=\\d))?([A-Z\\d]{2,16})$`);
   const compactCode = postal
     .normalize('NFKC')
     .toUpperCase()

@@ -1,19 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 
 import { type SQL, sql } from 'drizzle-orm';
 
+import { readDatabaseUrl } from '../../src/config';
 import { runWithConnection } from '../../src/database/connection';
-
-const ENV_FILE_PATH = fileURLToPath(new URL('../../../.env', import.meta.url));
-if (existsSync(ENV_FILE_PATH)) {
-  process.loadEnvFile(ENV_FILE_PATH);
-}
-
-const serverUrl = process.env.DATABASE_URL ?? '';
-
-export const hasPostgres = serverUrl !== '';
 
 export type TemporaryDatabase = { url: string; drop: () => Promise<unknown> };
 
@@ -27,6 +17,7 @@ export async function queryRows(
 
 /** Creates an empty database on the PostgreSQL server at DATABASE_URL. */
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+  const serverUrl = readDatabaseUrl();
   const name = `tanteo_test_${randomUUID().replaceAll('-', '')}`;
   const url = new URL(serverUrl);
   url.pathname = name;

@@ -1,0 +1,50 @@
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+
+import { buildError, startApi } from '../support/api';
+import { addClub, TUESDAY_18H } from '../support/builders';
+import { openPostgresStorage, testDatabase } from '../support/storage';
+import { OUTAGE_MODES, startTcpProxy } from '../support/tcpProxy';
+
+const POSTGRES_PORT = 5432;
+const email = 'ana@players.test';
+
+async function setUpProxiedStorage() {
+  const proxy = await startTcpProxy(testDatabase.url, POSTGRES_PORT);
+  return { proxy, storage: openPostgresStorage(proxy.url) };
+}
+
+test.each(OUTAGE_MODES)('responds with 503 only while the database is %s', async (mode) => {
+  const { proxy, storage } = await setUpProxiedStorage();
+  const api = startApi({ storage });
+  const { courtId } = await addClub(api);
+  const player = await api.signIn(email);
+
+  proxy.setMode(mode);
+  // More requests than the pool has connections.
+  const responses = await Promise.all(
+    range(4).flatMap(() => [
+      api.send('POST /auth/verify', { email, code: '123456' }),
+      api.send('GET /health'),
+      api.send('GET /clubs?lat=0&lon=0'),
+      player.bookSlot(courtId, TUESDAY_18H),
+    ]),
+  );
+  expect(responses).toMatchObject(Array(16).fill(buildError(503, 'database_unavailable')));
+
+  proxy.setMode('forwarding');
+  expect((await player.bookSlot(courtId, TUESDAY_18H)).status).toBe(201);
+});
+
+test.each(OUTAGE_MODES)('rolls back a transaction whose database becomes %s', async (mode) => {
+  const { proxy, storage } = await setUpProxiedStorage();
+
+  const transaction = storage.runTransaction(async ({ users }) => {
+    await users.findOrCreate(email);
+    proxy.setMode(mode);
+  });
+
+  await expect(transaction).rejects.toSatisfy(storage.isOutageError);
+  proxy.setMode('forwarding');
+  expect(await storage.users.lockByEmail(email)).toBeUndefined();
+});

@@ -1,0 +1,78 @@
+import { countBy, range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+
+import { startApi } from '../support/api';
+import { addClub, setUpClub, TUESDAY_18H } from '../support/builders';
+
+type RaceRequest = { token: string; route: string; body?: object };
+
+/** Two instances, each with its own connection pool, receive the requests in turn. */
+async function sendInParallel(requests: RaceRequest[]) {
+  const instances = [startApi(), startApi()];
+  const responses = await Promise.all(
+    requests.map(({ token, route, body }, index) =>
+      instances[index % 2]!.createClient(token).send(route, body),
+    ),
+  );
+  return countBy(responses, ({ status, body }) => body?.code ?? status);
+}
+
+function buildBookingRequest({ token }: { token: string }, courtId: string, start = TUESDAY_18H) {
+  return { token, route: 'POST /bookings', body: { courtId, start } };
+}
+
+test('of 100 players who race for a slot, exactly one gets it', async () => {
+  const { api, courtId } = await setUpClub();
+  const players = await Promise.all(range(100).map((index) => api.signIn(`${index}@players.test`)));
+
+  const outcomes = await sendInParallel(
+    players.map((player) => buildBookingRequest(player, courtId)),
+  );
+
+  expect(outcomes).toEqual({ 201: 1, slot_taken: 99 });
+});
+
+test('a player who races for 10 slots gets exactly 3', async () => {
+  const { player, courtId } = await setUpClub();
+
+  const outcomes = await sendInParallel(
+    range(10, 20).map((day) => buildBookingRequest(player, courtId, `2027-06-${day}T16:00:00Z`)),
+  );
+
+  expect(outcomes).toEqual({ 201: 3, booking_limit_reached: 7 });
+});
+
+test('parallel retries create one booking', async () => {
+  const { player, courtId } = await setUpClub();
+
+  const outcomes = await sendInParallel(range(6).map(() => buildBookingRequest(player, courtId)));
+
+  expect(outcomes).toEqual({ 201: 1, 200: 5 });
+});
+
+test('a court is either booked or removed, never both', async () => {
+  const { player, manager, courtId } = await setUpClub();
+
+  const outcomes = await sendInParallel([
+    buildBookingRequest(player, courtId),
+    { token: manager.token, route: 'PUT /courts', body: { courts: [] } },
+  ]);
+
+  expect(outcomes).toBeOneOf([
+    { 201: 1, court_has_bookings: 1 },
+    { 200: 1, not_found: 1 },
+  ]);
+});
+
+test('an account receives only one of two clubs transferred to it at once', async () => {
+  const { api, manager } = await setUpClub();
+  const otherClub = await addClub(api, { name: 'Norte' });
+  const transfer = { route: 'POST /club/transfer', body: { email: 'ana@players.test' } };
+
+  const outcomes = await sendInParallel([
+    { ...transfer, token: manager.token },
+    { ...transfer, token: otherClub.manager.token },
+  ]);
+
+  expect(outcomes).toEqual({ 200: 1, recipient_manages_club: 1 });
+});

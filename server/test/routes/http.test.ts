@@ -1,0 +1,91 @@
+import { describe, expect, test, vi } from 'vitest';
+
+import { type Api, buildError, startApi } from '../support/api';
+
+const SEARCH_URL = '/clubs?lat=40.4168&lon=-3.7038';
+const email = 'ana@players.test';
+
+describe('the rate limit', () => {
+  async function searchVia(api: Api, forwardedAddress: string) {
+    const headers = { 'x-forwarded-for': forwardedAddress };
+    return (await api.server.inject({ url: SEARCH_URL, headers })).statusCode;
+  }
+
+  test.each(['GET /account', 'GET /bookings', 'GET /club'])(
+    'counts an unauthenticated %s against all routes',
+    async (route) => {
+      const api = startApi({ rateLimitPerMinute: 1 });
+      await api.send(route);
+
+      expect(await api.send(`GET ${SEARCH_URL}`)).toMatchObject(buildError(429, 'rate_limited'));
+    },
+  );
+
+  test('exempts GET /health', async () => {
+    const api = startApi({ rateLimitPerMinute: 1 });
+    await api.send('GET /health');
+
+    expect(await api.send('GET /health')).toEqual({ status: 200, body: { status: 'ok' } });
+  });
+
+  test.each([
+    [undefined, 429],
+    [['loopback'], 200],
+  ])('with trustProxy %j, a second forwarded address gets %i', async (trustProxy, expected) => {
+    const api = startApi({ rateLimitPerMinute: 1, trustProxy });
+    await searchVia(api, '192.0.2.1');
+
+    expect(await searchVia(api, '192.0.2.2')).toBe(expected);
+  });
+});
+
+describe('the log', () => {
+  function startLoggingApi() {
+    const logLines: string[] = [];
+    return { api: startApi({ logStream: { write: (line) => logLines.push(line) } }), logLines };
+  }
+
+  test('has one JSON line for a request', async () => {
+    const { api, logLines } = startLoggingApi();
+
+    await api.send(`GET ${SEARCH_URL}`);
+
+    expect(logLines.map((line) => JSON.parse(line))).toMatchObject([
+      { req: { method: 'GET', route: '/clubs' }, statusCode: 200 },
+    ]);
+  });
+
+  test('holds no email, code, token or coordinates', async () => {
+    const { api, logLines } = startLoggingApi();
+
+    const code = await api.requestCode(email);
+    const { body } = await api.send('POST /auth/verify', { email, code });
+    await api.createClient(body.token).send(`GET ${SEARCH_URL}`);
+    await api.send('GET /unknown?lat=40.4168');
+
+    expect(logLines.join()).not.toMatch(
+      new RegExp(`${email}|\\b${code}\\b|${body.token}|40\\.4168`),
+    );
+  });
+
+  test("omits an error's message, which can quote user data", async () => {
+    const { api, logLines } = startLoggingApi();
+    const error = Object.assign(new Error(`550 <${email}> unknown`), { code: 'EENVELOPE' });
+    vi.spyOn(api.mailer, 'sendMail').mockRejectedValue(error);
+
+    await api.send('POST /auth/code', { email });
+
+    expect(logLines.join()).toContain('EENVELOPE');
+    expect(logLines.join()).not.toContain(email);
+  });
+});
+
+test('an unexpected error gets 500 without its details', async () => {
+  const api = startApi();
+  vi.spyOn(api.storage.clubs, 'listNearest').mockRejectedValue(new Error('Internal detail'));
+
+  expect(await api.send(`GET ${SEARCH_URL}`)).toEqual({
+    status: 500,
+    body: { code: 'internal_error', message: 'Internal server error' },
+  });
+});
