@@ -1,0 +1,25 @@
+import { without } from 'es-toolkit';
+
+import type { AppServices } from '../services/types';
+import { getRecordKey, SINGLETON_ID } from '../storage/collections';
+import { clearAccount } from './account';
+import type { Stores } from './loadStores';
+
+const PROFILE_KEY = getRecordKey('profile', SINGLETON_ID);
+
+/**
+ * Signs out and removes every stored key, those of unreadable records included. Reload the stores
+ * once it resolves, which also cancels the notifications of the removed reminders.
+ */
+export async function eraseData(
+  stores: Stores,
+  { storage, tokenStore }: Pick<AppServices, 'storage' | 'tokenStore'>,
+): Promise<void> {
+  await clearAccount(stores, tokenStore);
+  if (!(await stores.recordStorage.flush())) {
+    throw new Error('A pending write failed, and would restore its record after the erase');
+  }
+  // The profile is last, so that an interrupted erase never shows onboarding while records remain.
+  await storage.multiRemove(without(await storage.getAllKeys(), PROFILE_KEY));
+  await storage.multiRemove([PROFILE_KEY]);
+}
