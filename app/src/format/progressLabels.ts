@@ -1,6 +1,7 @@
 import { format } from 'date-fns';
 
 import { parseLocalDate, type LocalDate } from '../domain/calendar/localDate';
+import type { MatchResult } from '../domain/matches/types';
 import type { Streak } from '../domain/progress/streak';
 import type { SessionKind } from '../domain/progress/types';
 import type { XpEvent } from '../domain/progress/xp';
@@ -12,6 +13,13 @@ export const XP_SOURCE_LABELS: Record<XpEvent['source'], string> = {
   recovery: 'Recovery',
   journal: 'Journal entry',
 };
+
+const RESULT_VERBS: Record<MatchResult, string> = { win: 'Beat', loss: 'Lost to', none: 'Played' };
+
+/** `Beat Ana & Pablo`. */
+export function formatMatchActivity(result: MatchResult, opponentNames: string): string {
+  return `${RESULT_VERBS[result]} ${opponentNames}`;
+}
 
 export function formatXp(points: number): string {
   return `${formatCount(points)} XP`;

@@ -2,7 +2,7 @@ import type { LocalDate } from '../calendar/localDate';
 import type { CompletedMatch } from '../matches/types';
 import { countGames } from '../scoring/matchSets';
 import { collectActiveDays } from './sessions';
-import { computeStreak, listStreakDays } from './streak';
+import { listStreakDays, type Streak } from './streak';
 import { BADGE_CODES, type BadgeCode, type EarnedBadge, type ProgressRecords } from './types';
 
 /** The count of wins, days, games, matches or entries at which each badge unlocks. */
@@ -53,11 +53,9 @@ export function findQualifiedBadges(records: ProgressRecords): Omit<EarnedBadge,
 export function listBadgeStatuses(
   records: ProgressRecords,
   earnedBadges: readonly EarnedBadge[],
-  today: LocalDate,
+  streak: Streak,
 ): BadgeStatus[] {
   const { matches, journalEntries } = records;
-  const streak = computeStreak(collectActiveDays(records), today);
-
   const currentCounts: Record<BadgeCode, number> = {
     first_win: matches.filter(isWin).length,
     streak_7: streak.dayCount,

@@ -1,8 +1,72 @@
 import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
 
+import { Button } from '../../../components/Button';
+import { FormTextField } from '../../../components/form/TextField';
+import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import type { TabScreenProps } from '../../../navigation/types';
+import { MatchLinkField } from './MatchLinkField';
+import { TagsField } from './TagsField';
+import { useEntryEditor } from './useEntryEditor';
 
-export function JournalEditorScreen(): ReactNode {
-  return <Screen header={<ScreenHeader title="JournalEditor" />}>{null}</Screen>;
+export function JournalEditorScreen({ route }: TabScreenProps<'JournalEditor'>): ReactNode {
+  const { entryId, matchId = null } = route.params ?? {};
+  const { control, saveEntry, deleteEntry } = useEntryEditor(entryId, matchId);
+  const isNewEntry = entryId === undefined;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={isNewEntry ? 'New Entry' : 'Edit Entry'}>
+          {!isNewEntry && (
+            <IconButton
+              icon="trash-outline"
+              label="Delete Entry"
+              size={22}
+              color="danger"
+              onPress={deleteEntry}
+            />
+          )}
+        </ScreenHeader>
+      }
+      footer={<Button label="Save Entry" onPress={saveEntry} />}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="The day in a few words"
+        returnKeyType="done"
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="How did it go, and how did you feel?"
+        multiline
+      />
+      <FormTextField
+        control={control}
+        name="tactics"
+        label="Tactics"
+        placeholder="What worked, and what will you try next?"
+        multiline
+      />
+      <FormTextField
+        control={control}
+        name="keyMoments"
+        label="Key moments"
+        placeholder="The points that turned the match"
+        multiline
+      />
+      <TagsField control={control} />
+      <Controller
+        control={control}
+        name="matchId"
+        render={({ field }) => <MatchLinkField matchId={field.value} onChange={field.onChange} />}
+      />
+    </Screen>
+  );
 }
