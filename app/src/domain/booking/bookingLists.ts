@@ -1,14 +1,26 @@
-import type { Booking } from '@tanteo/contract';
+import type { Booking, BookingRequest } from '@tanteo/contract';
 import { isAfter, subHours } from 'date-fns';
 import { partition, sortBy } from 'es-toolkit';
 
 /** A result is often entered after the game, so a booking stays linkable for this long. */
 const LINKABLE_HOURS_AFTER_END = 24;
 
+export function isActiveBooking({ status, end }: Booking, date: Date): boolean {
+  return status === 'confirmed' && isAfter(end, date);
+}
+
 /** Confirmed bookings that end after `date`, earliest first. */
 export function listActiveBookings(bookings: readonly Booking[], date: Date): Booking[] {
-  return sortBy(bookings, ['start']).filter(
-    ({ status, end }) => status === 'confirmed' && isAfter(end, date),
+  return sortBy(bookings, ['start']).filter((booking) => isActiveBooking(booking, date));
+}
+
+export function findSlotBooking(
+  bookings: readonly Booking[],
+  slot: BookingRequest,
+): Booking | undefined {
+  return bookings.find(
+    ({ status, courtId, start }) =>
+      status === 'confirmed' && courtId === slot.courtId && start === slot.start,
   );
 }
 

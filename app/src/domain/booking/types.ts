@@ -1,0 +1,5 @@
+import type { Booking, SlotTimes } from '@tanteo/contract';
+
+/** A slot with its court and club: what a booking is before the server confirms it. */
+export type CourtSlot = SlotTimes &
+  Pick<Booking, 'clubId' | 'clubName' | 'clubCity' | 'courtId' | 'courtName' | 'indoor'>;

@@ -1,0 +1,50 @@
+import { CANCELLATION_LIMIT_HOURS, isCancellableByPlayer } from '@tanteo/contract';
+import { endOfMinute } from 'date-fns';
+import type { ReactNode } from 'react';
+
+import { Banner } from '../../../components/Banner';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import type { CourtSlot } from '../../../domain/booking/types';
+import { useCurrentMinute } from '../../../hooks/useClock';
+import { useAccount } from '../../../stores/account';
+import { ConfirmFooter } from './ConfirmFooter';
+import { SlotSummary } from './SlotSummary';
+
+export function BookingReview({ slot }: { slot: CourtSlot }): ReactNode {
+  const account = useAccount();
+  // The end of the minute, so that the warning never appears after the limit has passed.
+  const isCancellable = isCancellableByPlayer(slot.start, endOfMinute(useCurrentMinute()));
+
+  return (
+    <Screen header={<ScreenHeader title="Your Booking" />} footer={<ConfirmFooter slot={slot} />}>
+      <Card>
+        <SlotSummary slot={slot} isHighlighted />
+      </Card>
+      {!isCancellable && (
+        <Banner
+          tone="danger"
+          message={`This slot starts within ${CANCELLATION_LIMIT_HOURS} h, so the booking cannot be cancelled.`}
+        />
+      )}
+      <RowGroup>
+        <ListRow icon="wallet-outline" title="Nothing to pay now" subtitle="payment at club" />
+        {isCancellable && (
+          <ListRow
+            icon="time-outline"
+            title="You can cancel"
+            subtitle={`up to ${CANCELLATION_LIMIT_HOURS} h before the start`}
+          />
+        )}
+        <ListRow
+          icon="mail-outline"
+          title="The club sees your email"
+          subtitle={account?.email ?? 'the one that you sign in with'}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}
