@@ -1,9 +1,53 @@
+import {
+  applyEnteredResult,
+  applyFormatLock,
+  editMatch,
+  getFormatLock,
+  type EnteredResult,
+  type FormatLock,
+  type MatchChanges,
+} from '../domain/matches/matchEditing';
+import type { MatchForm } from '../domain/matches/matchForm';
+import type { Match } from '../domain/matches/types';
 import type { MatchLog } from '../domain/scoring/types';
 import type { Stores } from './loadStores';
 
 /** Resolves to `null` if the match has no readable log. Rejects if storage fails. */
 export function readMatchLog(stores: Stores, matchId: string): Promise<MatchLog | null> {
   return stores.recordStorage.readRecord('matchLog', matchId);
+}
+
+/** A live match that is not open has an unread log, which is taken to have points. */
+export function readFormatLock(stores: Stores, match: Match): FormatLock {
+  const { matchId, log } = stores.liveMatch.getState();
+  return getFormatLock(match, matchId !== match.id || log.points.length > 0);
+}
+
+/** Creates or edits a match. New mates are written first, so that it never names a missing one. */
+export function saveMatch(stores: Stores, matchId: string, form: MatchForm, now: Date): void {
+  const { partner, firstOpponent, secondOpponent, startAt, ...details } = form;
+  for (const mate of [partner, firstOpponent, secondOpponent]) {
+    if (mate && !stores.mate.getById(mate.id)) stores.mate.save(mate);
+  }
+
+  const changes: MatchChanges = {
+    ...details,
+    startAt: startAt.toISOString(),
+    partnerId: partner?.id ?? null,
+    opponentIds: [firstOpponent.id, secondOpponent.id],
+  };
+  const match = stores.match.getById(matchId);
+  if (!match) {
+    stores.match.save({ ...changes, id: matchId, status: 'planned', createdAt: now.toISOString() });
+    return;
+  }
+  // The first point can be scored while the editor is open.
+  const format = applyFormatLock(match.format, changes.format, readFormatLock(stores, match));
+  stores.match.save(editMatch(match, { ...changes, format }, stores.mate.getAll()));
+}
+
+export function saveResult(stores: Stores, match: Match, enteredResult: EnteredResult): void {
+  stores.match.save(applyEnteredResult(match, enteredResult, stores.mate.getAll()));
 }
 
 /**

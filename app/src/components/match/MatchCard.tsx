@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { toLocalDate } from '../../domain/calendar/localDate';
+import { getMatchDate } from '../../domain/matches/lifecycle';
 import type { Match } from '../../domain/matches/types';
 import { formatMatchScore } from '../../domain/scoring/scoreText';
 import { formatRelativeDay } from '../../format/dates';
@@ -24,8 +24,6 @@ export const MatchCard = memo(function MatchCard({ match }: MatchProps): ReactNo
   const navigation = useTabNavigation();
   const today = useToday();
   const names = useTeamNames(match);
-  const date =
-    match.status === 'completed' ? match.playedDate : toLocalDate(new Date(match.startAt));
 
   return (
     <Card
@@ -39,7 +37,7 @@ export const MatchCard = memo(function MatchCard({ match }: MatchProps): ReactNo
             {names.them}
           </AppText>
           <AppText variant="caption" color="secondaryText" numberOfLines={2}>
-            {formatRelativeDay(date, today)}
+            {formatRelativeDay(getMatchDate(match), today)}
             {names.partner !== null && ` · with ${names.partner}`}
           </AppText>
         </Column>

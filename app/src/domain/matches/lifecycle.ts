@@ -1,4 +1,4 @@
-import { toLocalDate, type Instant } from '../calendar/localDate';
+import { toLocalDate, type Instant, type LocalDate } from '../calendar/localDate';
 import type { Mate } from '../players/types';
 import { getMatchSets } from '../scoring/matchSets';
 import { replayLog } from '../scoring/replayLog';
@@ -21,6 +21,20 @@ function getMatchDetails(match: Match): MatchDetails {
   return { id, bookingId, startAt, format, type, partnerId, opponentIds, createdAt };
 }
 
+/** Returns the day of `startAt` in the phone's current time zone. */
+export function getStartDate({ startAt }: MatchDetails): LocalDate {
+  return toLocalDate(new Date(startAt));
+}
+
+/** Returns the day under which a match is listed. */
+export function getMatchDate(match: Match): LocalDate {
+  return match.status === 'completed' ? match.playedDate : getStartDate(match);
+}
+
+export function getMateLevel(mates: readonly Mate[], mateId: string): number | null {
+  return mates.find((mate) => mate.id === mateId)?.level ?? null;
+}
+
 export function startMatch(match: PlannedMatch, now: Date): LiveMatch {
   return { ...match, status: 'live', startAt: now.toISOString() };
 }
@@ -38,15 +52,14 @@ export function completeMatch(
   outcome: MatchOutcome,
   mates: readonly Mate[],
 ): CompletedMatch {
-  const getLevel = (mateId: string): number | null =>
-    mates.find((mate) => mate.id === mateId)?.level ?? null;
+  const [firstOpponentId, secondOpponentId] = match.opponentIds;
 
   return {
     ...getMatchDetails(match),
     ...outcome,
     status: 'completed',
-    playedDate: toLocalDate(new Date(match.startAt)),
-    opponentLevels: [getLevel(match.opponentIds[0]), getLevel(match.opponentIds[1])],
+    playedDate: getStartDate(match),
+    opponentLevels: [getMateLevel(mates, firstOpponentId), getMateLevel(mates, secondOpponentId)],
   };
 }
 

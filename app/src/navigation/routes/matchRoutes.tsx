@@ -1,6 +1,6 @@
 import { MatchDetailScreen } from '../../screens/matches/detail/MatchDetailScreen';
 import { MatchEditorScreen } from '../../screens/matches/editor/MatchEditorScreen';
-import { EnterResultScreen } from '../../screens/matches/EnterResultScreen';
+import { EnterResultScreen } from '../../screens/matches/result/EnterResultScreen';
 import { Stack } from '../Stack';
 
 export type MatchRouteParams = {

@@ -1,8 +1,118 @@
-import type { ReactNode } from 'react';
+import { format } from 'date-fns';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
+import { Chip } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { MatchCard } from '../../components/match/MatchCard';
+import { createOptions } from '../../components/option';
+import { OptionSheet } from '../../components/OptionSheet';
 import { Screen } from '../../components/Screen';
 import { LargeHeader } from '../../components/ScreenHeader';
+import { VirtualList } from '../../components/ScrollArea';
+import { SectionHeading } from '../../components/SectionHeading';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { parseLocalDate } from '../../domain/calendar/localDate';
+import {
+  groupMatches,
+  RESULT_FILTERS,
+  type HistoryFilter,
+  type MatchGroups,
+} from '../../domain/matches/matchHistory';
+import type { Match } from '../../domain/matches/types';
+import { PERIOD_LABELS, PERIODS } from '../../domain/statistics/period';
+import { RESULT_LABELS } from '../../format/matchLabels';
+import { useToday } from '../../hooks/useClock';
+import { useMatchHistory } from '../../hooks/useMatchHistory';
+import { useTabNavigation } from '../../navigation/types';
+
+const NO_FILTER: HistoryFilter = { result: 'all', period: 'allTime' };
+const RESULT_OPTIONS = createOptions(RESULT_FILTERS, { ...RESULT_LABELS, all: 'All' });
+const PERIOD_OPTIONS = createOptions(PERIODS, PERIOD_LABELS);
+
+/** A string is a heading. */
+type HistoryRow = Match | string;
 
 export function HistoryScreen(): ReactNode {
-  return <Screen header={<LargeHeader title="History" />}>{null}</Screen>;
+  const navigation = useTabNavigation();
+  const matches = useMatchHistory();
+  const today = useToday();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [isPeriodSheetOpen, setIsPeriodSheetOpen] = useState(false);
+  const rows = useMemo(() => toRows(groupMatches(matches, filter, today)), [matches, filter, today]);
+  const newMatchAction = { label: 'New Match', onPress: () => navigation.navigate('MatchEditor') };
+
+  if (matches.length === 0) {
+    return (
+      <Screen header={<LargeHeader title="Matches" />}>
+        <EmptyState
+          icon="tennisball-outline"
+          title="No Matches Yet"
+          message="Score a match point by point on court, or enter its result afterwards."
+          action={newMatchAction}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <LargeHeader title="Matches">
+          <Chip
+            label={PERIOD_LABELS[filter.period]}
+            accessibilityLabel={`Period: ${PERIOD_LABELS[filter.period]}`}
+            trailingIcon="chevron-down"
+            onPress={() => setIsPeriodSheetOpen(true)}
+          />
+          <IconButton icon="add-circle" size={32} color="accent" {...newMatchAction} />
+        </LargeHeader>
+      }
+    >
+      <VirtualList
+        data={rows}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          <SegmentedControl
+            label="Result"
+            options={RESULT_OPTIONS}
+            value={filter.result}
+            onChange={(result) => setFilter({ ...filter, result })}
+          />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="funnel-outline"
+            title="No Matches Found"
+            message="None of your matches fits this result and period."
+            action={{ label: 'Show All Matches', onPress: () => setFilter(NO_FILTER) }}
+            actionVariant="secondary"
+          />
+        }
+      />
+      {isPeriodSheetOpen && (
+        <OptionSheet
+          title="Period"
+          options={PERIOD_OPTIONS}
+          value={filter.period}
+          onChange={(period) => setFilter({ ...filter, period })}
+          onClose={() => setIsPeriodSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function toRows({ upcomingMatches, months }: MatchGroups): HistoryRow[] {
+  const pastRows = months.flatMap(({ monthStart, matches }) => [
+    format(parseLocalDate(monthStart), 'MMMM yyyy'),
+    ...matches,
+  ]);
+  return upcomingMatches.length > 0 ? ['Upcoming', ...upcomingMatches, ...pastRows] : pastRows;
+}
+
+function renderRow({ item }: { item: HistoryRow }): ReactElement {
+  return typeof item === 'string' ? <SectionHeading title={item} /> : <MatchCard match={item} />;
 }

@@ -1,8 +1,113 @@
-import type { ReactNode } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Booking } from '@tanteo/contract';
+import { endOfDay } from 'date-fns';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
 
+import { BookingField } from '../../../components/booking/BookingField';
+import { Button } from '../../../components/Button';
+import { SegmentedField } from '../../../components/form/SegmentedField';
+import { createOptions } from '../../../components/option';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SectionHeading } from '../../../components/SectionHeading';
+import {
+  createMatchFormSchema,
+  createMatchFormValues,
+  toMatchFormValues,
+  type MatchForm,
+} from '../../../domain/matches/matchForm';
+import { MATCH_TYPES, type Match } from '../../../domain/matches/types';
+import { MATCH_TYPE_LABELS } from '../../../format/matchLabels';
+import { useCurrentMinute } from '../../../hooks/useClock';
+import { useLeaveGuard } from '../../../hooks/useUnsavedChanges';
+import { useTabNavigation, type TabScreenProps } from '../../../navigation/types';
+import { useServices } from '../../../services/ServicesContext';
+import { useBooking } from '../../../stores/bookings';
+import { saveMatch } from '../../../stores/matchActions';
+import { useRecord, useStores } from '../../../stores/StoresContext';
+import { FieldError } from '../FieldError';
+import { StartTimeFields } from '../StartTimeFields';
+import { UnavailableMatchScreen } from '../UnavailableMatchScreen';
+import { FormatFields } from './FormatFields';
+import { PlayerFields } from './PlayerFields';
 
-export function MatchEditorScreen(): ReactNode {
-  return <Screen header={<ScreenHeader title="MatchEditor" />}>{null}</Screen>;
+const TYPE_OPTIONS = createOptions(MATCH_TYPES, MATCH_TYPE_LABELS);
+
+export function MatchEditorScreen({ route }: TabScreenProps<'MatchEditor'>): ReactNode {
+  const { matchId, bookingId } = route.params ?? {};
+  const match = useRecord('match', matchId);
+  const booking = useBooking(bookingId);
+
+  if (matchId !== undefined && !match) return <UnavailableMatchScreen />;
+  return <MatchEditor key={matchId ?? bookingId} match={match} booking={booking} />;
+}
+
+type MatchEditorProps = { match: Match | undefined; booking: Booking | undefined };
+
+function MatchEditor({ match, booking }: MatchEditorProps): ReactNode {
+  const navigation = useTabNavigation();
+  const { clock, createId } = useServices();
+  const stores = useStores();
+  const now = useCurrentMinute();
+  const status = match?.status ?? 'planned';
+  const [matchId] = useState(() => match?.id ?? createId());
+  const [defaultValues] = useState(() =>
+    match
+      ? toMatchFormValues(match, stores.mate.getAll())
+      : createMatchFormValues(stores.match.getAll(), stores.mate.getAll(), booking, now),
+  );
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues,
+    resolver: zodResolver(createMatchFormSchema(status, clock.getNow)),
+  });
+  const { field: startAt } = useController({ control, name: 'startAt' });
+  const { field: bookingId } = useController({ control, name: 'bookingId' });
+  const { field: type } = useController({ control, name: 'type' });
+  const { field: format } = useController({ control, name: 'format' });
+  const { allowLeaving } = useLeaveGuard(formState.isDirty);
+
+  function linkBooking(chosenBooking: Booking | null): void {
+    bookingId.onChange(chosenBooking?.id ?? null);
+    if (chosenBooking) startAt.onChange(new Date(chosenBooking.start));
+  }
+
+  function saveForm(form: MatchForm): void {
+    saveMatch(stores, matchId, form, clock.getNow());
+    allowLeaving();
+    if (match) navigation.popTo('MatchDetail', { matchId });
+    else navigation.replace('MatchDetail', { matchId });
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={match ? 'Edit Match' : 'New Match'} />}
+      footer={
+        <>
+          {Object.keys(formState.errors).length > 0 && (
+            <FieldError message="Not saved yet. Check the marked fields." />
+          )}
+          <Button label="Save Match" onPress={handleSubmit(saveForm)} />
+        </>
+      }
+    >
+      <PlayerFields control={control} />
+      <SectionHeading title="When" />
+      <StartTimeFields
+        value={startAt.value}
+        onChange={startAt.onChange}
+        maximumDate={status === 'planned' ? undefined : endOfDay(now)}
+        errorMessage={formState.errors.startAt?.message}
+      />
+      <BookingField bookingId={bookingId.value} onChange={linkBooking} />
+      <SectionHeading title="Format" />
+      <SegmentedField
+        label="Type"
+        options={TYPE_OPTIONS}
+        value={type.value}
+        onChange={type.onChange}
+      />
+      <FormatFields match={match} format={format.value} onChange={format.onChange} />
+    </Screen>
+  );
 }

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '../../components/AppText';
+
+/** The error of several inputs that are validated together. */
+export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  if (message === undefined) return null;
+
+  return (
+    <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+      {message}
+    </AppText>
+  );
+}

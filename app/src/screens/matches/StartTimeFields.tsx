@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { Column, Row } from '../../components/Layout';
+import { useServices } from '../../services/ServicesContext';
+import type { DateTimeFieldProps } from '../../services/types';
+import { FieldError } from './FieldError';
+
+type StartTimeFieldsProps = Pick<
+  DateTimeFieldProps,
+  'value' | 'onChange' | 'maximumDate' | 'errorMessage'
+>;
+
+/** The date and the time of one instant, with one error below both. */
+export function StartTimeFields({
+  maximumDate,
+  errorMessage,
+  ...fieldProps
+}: StartTimeFieldsProps): ReactNode {
+  const { DateTimeField } = useServices();
+
+  return (
+    <Column gap={6}>
+      <Row align="flex-start">
+        <Column style={{ flex: 4 }}>
+          <DateTimeField label="Date" mode="date" maximumDate={maximumDate} {...fieldProps} />
+        </Column>
+        <Column style={{ flex: 3 }}>
+          <DateTimeField label="Time" mode="time" {...fieldProps} />
+        </Column>
+      </Row>
+      <FieldError message={errorMessage} />
+    </Column>
+  );
+}

@@ -1,0 +1,105 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Column, Row } from '../../../components/Layout';
+import { Pill } from '../../../components/Pill';
+import { Touchable } from '../../../components/Touchable';
+import type { Match } from '../../../domain/matches/types';
+import { countSetsWon, type Score } from '../../../domain/scoring/score';
+import { getPointLabel } from '../../../domain/scoring/scoreText';
+import { TEAMS, type Team } from '../../../domain/scoring/types';
+import { TEAM_LABELS } from '../../../format/matchLabels';
+import { useTeamNames } from '../../../hooks/useTeamNames';
+import { useServices } from '../../../services/ServicesContext';
+import { useStores } from '../../../stores/StoresContext';
+import { TEAM_COLORS } from '../../../theme/teamColors';
+import { useTheme } from '../../../theme/ThemeContext';
+import { radius, spacing } from '../../../theme/tokens';
+
+const INITIAL_FIGURE_SIZE = 72;
+
+type PointButtonsProps = { match: Match; score: Score; isCompact: boolean };
+
+/** The two tap areas. Once the match is decided they are disabled and show the sets won. */
+export function PointButtons({ match, score, isCompact }: PointButtonsProps): ReactNode {
+  const { colors } = useTheme();
+  const { haptics } = useServices();
+  const { liveMatch } = useStores();
+  const names = useTeamNames(match);
+  const [figureSize, setFigureSize] = useState(INITIAL_FIGURE_SIZE);
+
+  function fitFigure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // Android throws on a font size of 0, which a collapsed layout would give.
+    setFigureSize(Math.max(1, Math.min(layout.width * 0.3, layout.height * 0.42)));
+  }
+
+  function scorePoint(team: Team): void {
+    liveMatch.scorePoint(team);
+    if (liveMatch.isInProgress()) haptics.playImpact();
+    else haptics.playSuccess();
+  }
+
+  return (
+    <Row fill align="stretch" onLayout={fitFigure}>
+      {TEAMS.map((team) => {
+        const color = TEAM_COLORS[team];
+        const figure = getFigure(score, team);
+        const isServing = !score.matchWinner && score.servingTeam === team;
+        return (
+          <Touchable
+            key={team}
+            aria-label={`Point for ${TEAM_LABELS[team]}`}
+            aria-valuetext={isServing ? `${figure}, serving` : figure}
+            disabled={score.matchWinner !== null}
+            onPress={() => scorePoint(team)}
+            style={[
+              styles.button,
+              { borderColor: colors[color], backgroundColor: colors[`${color}Tint`] },
+            ]}
+          >
+            <Column gap={2}>
+              <AppText variant="heading" color={color} align="center" maxFontSizeMultiplier={1.2}>
+                {TEAM_LABELS[team]}
+              </AppText>
+              {!isCompact && (
+                <AppText variant="caption" color="secondaryText" align="center" numberOfLines={1}>
+                  {names[team]}
+                </AppText>
+              )}
+            </Column>
+            <AppText
+              variant="largeTitle"
+              align="center"
+              allowFontScaling={false}
+              style={{ fontSize: figureSize }}
+            >
+              {figure}
+            </AppText>
+            <View style={styles.status}>
+              {isServing && <Pill label="Serving" icon="tennisball" iconColor={color} />}
+              {score.matchWinner === team && <Pill label="Won" icon="trophy" iconColor={color} />}
+            </View>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+function getFigure(score: Score, team: Team): string {
+  return score.matchWinner ? String(countSetsWon(score.sets)[team]) : getPointLabel(score, team);
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    justifyContent: 'space-evenly',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.lg,
+    borderWidth: 2,
+    // The final score stays at full contrast while the button is disabled.
+    opacity: 1,
+  },
+  status: { minHeight: 26, alignItems: 'center' },
+});

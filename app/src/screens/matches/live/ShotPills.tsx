@@ -1,0 +1,69 @@
+import { capitalize } from 'es-toolkit';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Layout';
+import { Touchable } from '../../../components/Touchable';
+import { removeShot, type IndexedShot } from '../../../domain/scoring/matchLog';
+import { useStores } from '../../../stores/StoresContext';
+import type { Colors } from '../../../theme/colors';
+import { useThemedStyles } from '../../../theme/ThemeContext';
+import { MIN_TARGET_SIZE, radius, spacing } from '../../../theme/tokens';
+
+type ShotPillsProps = { shots: IndexedShot[]; emptyText: string };
+
+/** The tags of one point, on one line that scrolls to the newest. A tap removes a tag. */
+export function ShotPills({ shots, emptyText }: ShotPillsProps): ReactNode {
+  const styles = useThemedStyles(createStyles);
+  const { liveMatch } = useStores();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      contentContainerStyle={styles.content}
+      style={styles.scrollView}
+    >
+      {shots.length === 0 && (
+        <AppText variant="caption" color="secondaryText">
+          {emptyText}
+        </AppText>
+      )}
+      {shots.map(({ shotIndex, type, outcome }) => {
+        const label = capitalize(outcome === 'inPlay' ? type : `${type} · ${outcome}`);
+        return (
+          <Touchable
+            key={shotIndex}
+            aria-label={`Remove ${label}`}
+            onPress={() => liveMatch.editLog((log) => removeShot(log, shotIndex))}
+            style={styles.target}
+          >
+            <Row gap={spacing.xs} style={styles.pill}>
+              <AppText variant="caption">{label}</AppText>
+              <Icon name="close" size={15} color="secondaryText" />
+            </Row>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const createStyles = (colors: Colors) =>
+  StyleSheet.create({
+    scrollView: { flex: 1 },
+    content: { alignItems: 'center', gap: spacing.xs },
+    target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+    pill: {
+      paddingLeft: spacing.sm + 2,
+      paddingRight: spacing.sm - 2,
+      paddingVertical: spacing.xs,
+      borderRadius: radius.full,
+      backgroundColor: colors.raisedSurface,
+    },
+  });

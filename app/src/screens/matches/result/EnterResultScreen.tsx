@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { endOfDay } from 'date-fns';
+import type { ReactNode } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { isResultOnly, type EnteredResult } from '../../../domain/matches/matchEditing';
+import {
+  createResultFormSchema,
+  getUndecidedResult,
+  isDecidedInTwoSets,
+  toResultFormValues,
+} from '../../../domain/matches/resultForm';
+import type { Match } from '../../../domain/matches/types';
+import { useCurrentMinute } from '../../../hooks/useClock';
+import { useLeaveGuard } from '../../../hooks/useUnsavedChanges';
+import { useTabNavigation, type TabScreenProps } from '../../../navigation/types';
+import { useServices } from '../../../services/ServicesContext';
+import { saveResult } from '../../../stores/matchActions';
+import { useRecord, useStores } from '../../../stores/StoresContext';
+import { FinalSetField } from '../FinalSetField';
+import { ResultField } from '../ResultField';
+import { StartTimeFields } from '../StartTimeFields';
+import { UnavailableMatchScreen } from '../UnavailableMatchScreen';
+import { SetScoresCard } from './SetScoresCard';
+
+export function EnterResultScreen({ route }: TabScreenProps<'EnterResult'>): ReactNode {
+  const match = useRecord('match', route.params.matchId);
+
+  if (!match) return <UnavailableMatchScreen />;
+  if (match.status !== 'planned' && !isResultOnly(match)) {
+    return (
+      <UnavailableMatchScreen
+        title="Scored Point by Point"
+        message="The sets of this match come from its points, so they cannot be typed in."
+      />
+    );
+  }
+  return <ResultEditor key={match.id} match={match} />;
+}
+
+function ResultEditor({ match }: { match: Match }): ReactNode {
+  const navigation = useTabNavigation();
+  const { clock } = useServices();
+  const stores = useStores();
+  const now = useCurrentMinute();
+  const isFirstEntry = match.status === 'planned';
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: toResultFormValues(match, now),
+    resolver: zodResolver(createResultFormSchema(clock.getNow)),
+  });
+  const { field: startAt } = useController({ control, name: 'startAt' });
+  const { field: format } = useController({ control, name: 'format', rules: { deps: 'sets' } });
+  const { field: sets } = useController({ control, name: 'sets' });
+  const { field: chosenResult } = useController({ control, name: 'chosenResult' });
+  const undecidedResult = useWatch({ control, compute: getUndecidedResult });
+  const hasThirdSet = !isDecidedInTwoSets(format.value, sets.value);
+  const { allowLeaving } = useLeaveGuard(formState.isDirty);
+
+  function saveForm(enteredResult: EnteredResult): void {
+    saveResult(stores, match, enteredResult);
+    Keyboard.dismiss();
+    allowLeaving();
+    navigation.goBack();
+    if (isFirstEntry) navigation.navigate('MatchSummary', { matchId: match.id });
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={isFirstEntry ? 'Enter Result' : 'Edit Result'} />}
+      footer={<Button label="Save Result" onPress={handleSubmit(saveForm)} />}
+    >
+      <SetScoresCard
+        match={match}
+        format={format.value}
+        sets={sets.value}
+        hasThirdSet={hasThirdSet}
+        getErrorMessage={(setIndex) => formState.errors.sets?.[setIndex]?.message}
+        onChange={sets.onChange}
+      />
+      {undecidedResult && <ResultField value={undecidedResult} onChange={chosenResult.onChange} />}
+      {hasThirdSet && <FinalSetField format={format.value} onChange={format.onChange} />}
+      <SectionHeading title="Played" />
+      <StartTimeFields
+        value={startAt.value}
+        onChange={startAt.onChange}
+        maximumDate={endOfDay(now)}
+        errorMessage={formState.errors.startAt?.message}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import { useRef, type ReactNode } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Column, Row } from '../../../components/Layout';
+import { isDecidedInTwoSets, type ResultFormValues } from '../../../domain/matches/resultForm';
+import type { Match } from '../../../domain/matches/types';
+import { acceptsTieBreakInput, type SetScoreInput } from '../../../domain/scoring/parseSetScores';
+import { isSuperTieBreakAt, SETS_TO_WIN } from '../../../domain/scoring/score';
+import { TEAMS } from '../../../domain/scoring/types';
+import { TEAM_LABELS } from '../../../format/matchLabels';
+import { useTeamNames } from '../../../hooks/useTeamNames';
+import { TEAM_COLORS } from '../../../theme/teamColors';
+import { FieldError } from '../FieldError';
+import { CountsRow } from './CountsRow';
+
+type SetInputs = ResultFormValues['sets'];
+
+type SetScoresCardProps = Pick<ResultFormValues, 'format' | 'sets'> & {
+  match: Match;
+  hasThirdSet: boolean;
+  getErrorMessage: (setIndex: number) => string | undefined;
+  onChange: (sets: SetInputs) => void;
+};
+
+export function SetScoresCard(props: SetScoresCardProps): ReactNode {
+  const { match, format, sets, hasThirdSet, getErrorMessage, onChange } = props;
+  const firstInputsRef = useRef<(TextInput | null)[]>([]);
+
+  function updateSet(setIndex: number, changes: Partial<SetScoreInput>): SetInputs {
+    return sets.map((set, index) => (index === setIndex ? { ...set, ...changes } : set));
+  }
+
+  function focusNextSet(setIndex: number, currentSets: SetInputs): void {
+    const nextInput = firstInputsRef.current[setIndex + 1];
+    if (nextInput && !isDecidedInTwoSets(format, currentSets)) nextInput.focus();
+    else Keyboard.dismiss();
+  }
+
+  return (
+    <Card>
+      <TeamHeadings match={match} />
+      {(hasThirdSet ? sets : sets.slice(0, SETS_TO_WIN)).map((set, setIndex) => {
+        const title = `Set ${setIndex + 1}`;
+        const isSuperTieBreak = isSuperTieBreakAt(format, setIndex);
+        const errorMessage = getErrorMessage(setIndex);
+        return (
+          <Column key={setIndex}>
+            <CountsRow
+              title={title}
+              subtitle={isSuperTieBreak ? 'Super tie-break' : undefined}
+              counts={set}
+              isTieBreak={isSuperTieBreak}
+              hasError={errorMessage !== undefined}
+              autoFocus={setIndex === 0 && match.status === 'planned'}
+              firstInputRef={(input) => {
+                firstInputsRef.current[setIndex] = input;
+              }}
+              onChange={(counts) => onChange(updateSet(setIndex, counts))}
+              onComplete={(counts) => focusNextSet(setIndex, updateSet(setIndex, counts))}
+            />
+            {acceptsTieBreakInput(format, set, setIndex) && (
+              <CountsRow
+                title="Tie-break"
+                subtitle="Optional"
+                accessibilityLabel={`${title} tie-break`}
+                counts={set.tieBreak}
+                isTieBreak
+                hasError={errorMessage !== undefined}
+                onChange={(tieBreak) => onChange(updateSet(setIndex, { tieBreak }))}
+                onComplete={(tieBreak) => focusNextSet(setIndex, updateSet(setIndex, { tieBreak }))}
+              />
+            )}
+            <FieldError message={errorMessage} />
+          </Column>
+        );
+      })}
+    </Card>
+  );
+}
+
+function TeamHeadings({ match }: { match: Match }): ReactNode {
+  const names = useTeamNames(match);
+
+  return (
+    <Row align="flex-start">
+      <Column fill />
+      {TEAMS.map((team) => (
+        <Column key={team} fill gap={0}>
+          <AppText variant="headline" color={TEAM_COLORS[team]} align="center">
+            {TEAM_LABELS[team]}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" align="center" numberOfLines={2}>
+            {names[team]}
+          </AppText>
+        </Column>
+      ))}
+    </Row>
+  );
+}
