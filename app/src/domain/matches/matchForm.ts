@@ -38,10 +38,13 @@ export function createMatchFormSchema(
   status: Match['status'],
   getNow: () => Date,
 ): typeof plannedMatchFormSchema {
-  return plannedMatchFormSchema.refine(({ startAt }) => status === 'planned' || startAt <= getNow(), {
-    path: ['startAt'],
-    error: 'A match that has started cannot be moved to the future',
-  });
+  return plannedMatchFormSchema.refine(
+    ({ startAt }) => status === 'planned' || startAt <= getNow(),
+    {
+      path: ['startAt'],
+      error: 'A match that has started cannot be moved to the future',
+    },
+  );
 }
 
 export function createMatchFormValues(

@@ -2,7 +2,11 @@ import type { ReactNode } from 'react';
 
 import { SegmentedField } from '../../components/form/SegmentedField';
 import { createOptions } from '../../components/option';
-import { FINAL_SET_FORMATS, type FinalSetFormat, type MatchFormat } from '../../domain/scoring/types';
+import {
+  FINAL_SET_FORMATS,
+  type FinalSetFormat,
+  type MatchFormat,
+} from '../../domain/scoring/types';
 import { FINAL_SET_FORMAT_LABELS } from '../../format/matchLabels';
 
 const OPTIONS = createOptions(FINAL_SET_FORMATS, FINAL_SET_FORMAT_LABELS);

@@ -39,7 +39,10 @@ export function HistoryScreen(): ReactNode {
   const today = useToday();
   const [filter, setFilter] = useState(NO_FILTER);
   const [isPeriodSheetOpen, setIsPeriodSheetOpen] = useState(false);
-  const rows = useMemo(() => toRows(groupMatches(matches, filter, today)), [matches, filter, today]);
+  const rows = useMemo(
+    () => toRows(groupMatches(matches, filter, today)),
+    [matches, filter, today],
+  );
   const newMatchAction = { label: 'New Match', onPress: () => navigation.navigate('MatchEditor') };
 
   if (matches.length === 0) {
