@@ -1,0 +1,37 @@
+import { getOpeningRange, type SlotTemplate } from '@tanteo/contract';
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { range, sumBy } from 'es-toolkit';
+
+import type { OpeningHours } from './templateGroups';
+
+/** Returns `HH:mm` for a count of minutes from midnight, which may reach into the next day. */
+export function toClockTime(minuteCount: number): string {
+  const minuteOfDay = minuteCount % minutesInDay;
+  return [Math.floor(minuteOfDay / minutesInHour), minuteOfDay % minutesInHour]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
+}
+
+type SlotPlan = {
+  startTimes: string[];
+  /** The time before closing that is too short for a slot. */
+  unusedMinutes: number;
+  closesNextDay: boolean;
+};
+
+export function getSlotPlan(hours: OpeningHours): SlotPlan {
+  const { startMinute, endMinute } = getOpeningRange(hours);
+  const openMinutes = endMinute - startMinute;
+
+  return {
+    startTimes: range(Math.floor(openMinutes / hours.lengthMin)).map((slotIndex) =>
+      toClockTime(startMinute + slotIndex * hours.lengthMin),
+    ),
+    unusedMinutes: openMinutes % hours.lengthMin,
+    closesNextDay: endMinute > minutesInDay,
+  };
+}
+
+export function countWeeklySlots(templates: SlotTemplate[]): number {
+  return sumBy(templates, (template) => getSlotPlan(template).startTimes.length);
+}
