@@ -12,6 +12,10 @@ export function useAccount(): Account | null {
   return useRecord('accountCache', SINGLETON_ID)?.account ?? null;
 }
 
+export function isSignedInAs(stores: Stores, accountId: string): boolean {
+  return stores.accountCache.getById(SINGLETON_ID)?.account.id === accountId;
+}
+
 /** Signs in on this phone. If the token cannot be stored, it rejects and nothing changes. */
 export async function saveSignIn(
   stores: Stores,
@@ -27,9 +31,7 @@ export async function saveSignIn(
 
 /** Ignores an `account` that is not the signed-in one, so a late response signs nobody in. */
 export function updateAccount(stores: Stores, account: Account): void {
-  if (stores.accountCache.getById(SINGLETON_ID)?.account.id === account.id) {
-    stores.accountCache.save({ id: SINGLETON_ID, account });
-  }
+  if (isSignedInAs(stores, account.id)) stores.accountCache.save({ id: SINGLETON_ID, account });
 }
 
 /** Signs out on this phone. Personal tracking data is not touched. */

@@ -1,8 +1,4 @@
-import {
-  clubProfileSchema,
-  coordinatesTextSchema,
-  type Club,
-} from '@tanteo/contract';
+import { clubProfileSchema, coordinatesTextSchema, type Club } from '@tanteo/contract';
 import { pick, round } from 'es-toolkit';
 import { z } from 'zod';
 

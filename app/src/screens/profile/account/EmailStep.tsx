@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { SubmitButton } from '../../../components/form/SubmitButton';
-import { TipCard } from '../../../components/TipCard';
 import { useApi } from '../../../hooks/useApi';
 import { useSubmission } from '../../../hooks/useSubmission';
 import { EmailField } from './EmailField';
+import { PrivacyTip } from './PrivacyTip';
 import { SignInLayout } from './SignInLayout';
 
 type EmailStepProps = { initialEmail: string; onCodeSent: (email: string) => void };
@@ -49,11 +49,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
         returnKeyType="send"
         onSubmitEditing={() => sendCode()}
       />
-      <TipCard
-        icon="lock-closed-outline"
-        title="Your matches stay on this phone"
-        message="An account is only for booking courts and managing a club."
-      />
+      <PrivacyTip />
     </SignInLayout>
   );
 }

@@ -1,8 +1,69 @@
-import type { ReactNode } from 'react';
+import type { ManagedClub } from '@tanteo/contract';
+import { useState, type ReactNode } from 'react';
 
+import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { ScrollArea } from '../../../components/ScrollArea';
+import { TopTabs } from '../../../components/TopTabs';
+import { useManagedClub } from '../../../hooks/useManagedClub';
+import { useTabNavigation } from '../../../navigation/types';
+import { BookingsTab } from './bookings/BookingsTab';
+import { ClubProfileTab } from './club/ClubProfileTab';
+import { SaveProfileButton } from './club/SaveProfileButton';
+import { useClubProfileForm } from './club/useClubProfileForm';
+import { CONSOLE_TABS, type ConsoleTab } from './consoleTabs';
+import { AddCourtButton } from './courts/AddCourtButton';
+import { CourtsTab } from './courts/CourtsTab';
+import { HoursTab } from './hours/HoursTab';
+import { ManagedClubGate } from './ManagedClubGate';
+import { StaleDataBanner } from './StaleDataBanner';
+
+const TITLE = 'Club Manager Console';
 
 export function ManagerConsoleScreen(): ReactNode {
-  return <Screen header={<ScreenHeader title="ManagerConsole" />}>{null}</Screen>;
+  return (
+    <ManagedClubGate title={TITLE}>{(club) => <ManagerConsole club={club} />}</ManagedClubGate>
+  );
+}
+
+function ManagerConsole({ club }: { club: ManagedClub }): ReactNode {
+  const navigation = useTabNavigation();
+  const clubQuery = useManagedClub();
+  const [tab, setTab] = useState<ConsoleTab>('bookings');
+  // The form lives here, so that its edits outlast a change of tab.
+  const profileForm = useClubProfileForm(club);
+
+  const footers: Record<ConsoleTab, ReactNode> = {
+    bookings: null,
+    courts: <AddCourtButton courts={club.courts} />,
+    hours: club.courts.length > 0 && (
+      <Button icon="add" label="Add Hours" onPress={() => navigation.navigate('TemplateEditor')} />
+    ),
+    club: <SaveProfileButton form={profileForm} />,
+  };
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <>
+          <ScreenHeader title={TITLE} />
+          <TopTabs label="Console section" options={CONSOLE_TABS} value={tab} onChange={setTab} />
+        </>
+      }
+      footer={footers[tab]}
+    >
+      {tab === 'bookings' ? (
+        <BookingsTab club={club} onOpenTab={setTab} />
+      ) : (
+        <ScrollArea key={tab}>
+          <StaleDataBanner query={clubQuery} />
+          {tab === 'courts' && <CourtsTab club={club} />}
+          {tab === 'hours' && <HoursTab club={club} onOpenCourts={() => setTab('courts')} />}
+          {tab === 'club' && <ClubProfileTab form={profileForm} />}
+        </ScrollArea>
+      )}
+    </Screen>
+  );
 }

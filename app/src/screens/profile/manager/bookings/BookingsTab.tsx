@@ -1,0 +1,106 @@
+import { SLOT_GRID_DAY_COUNT, type ClubBooking, type ManagedClub } from '@tanteo/contract';
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { DayStrip } from '../../../../components/booking/DayStrip';
+import { EmptyState } from '../../../../components/EmptyState';
+import { Column } from '../../../../components/Layout';
+import type { Option } from '../../../../components/option';
+import { VirtualList } from '../../../../components/ScrollArea';
+import { SegmentedControl } from '../../../../components/SegmentedControl';
+import { addLocalDays, type LocalDate } from '../../../../domain/calendar/localDate';
+import { listDayBookings } from '../../../../domain/manager/dayBookings';
+import { useClubSchedule } from '../../../../hooks/useManagedClub';
+import { usePressGuard } from '../../../../hooks/usePressGuard';
+import { GUTTER } from '../../../../theme/tokens';
+import type { ConsoleTab } from '../consoleTabs';
+import { QueryFallback } from '../QueryStatus';
+import { StaleDataBanner } from '../StaleDataBanner';
+import { BookingCard } from './BookingCard';
+import { CancelBookingSheet } from './CancelBookingSheet';
+import { FreeSlots } from './FreeSlots';
+import { OccupancyCard } from './OccupancyCard';
+import { SetupGuide } from './SetupGuide';
+import { UnblockSheet } from './UnblockSheet';
+
+/** Whole pages of the day strip, so that one of its pages starts today. */
+const HISTORY_DAY_COUNT = 52 * SLOT_GRID_DAY_COUNT;
+
+type DayView = 'bookings' | 'freeSlots';
+
+const DAY_VIEWS: Option<DayView>[] = [
+  { value: 'bookings', label: 'Schedule' },
+  { value: 'freeSlots', label: 'Block a Slot' },
+];
+
+type BookingsTabProps = { club: ManagedClub; onOpenTab: (tab: ConsoleTab) => void };
+
+export function BookingsTab({ club, onOpenTab }: BookingsTabProps): ReactNode {
+  const [chosenDate, setChosenDate] = useState<LocalDate>();
+  const [view, setView] = useState<DayView>('bookings');
+  const [openBooking, setOpenBooking] = useState<ClubBooking | null>(null);
+  // The club's current day gives the strip its range, also while another day loads or fails.
+  const currentDay = useClubSchedule(club.id).data;
+  const scheduleQuery = useClubSchedule(club.id, chosenDate);
+  const schedule = scheduleQuery.data;
+  const refresh = usePressGuard(scheduleQuery.refetch);
+  const BookingSheet = openBooking?.kind === 'block' ? UnblockSheet : CancelBookingSheet;
+
+  const header = (
+    <Column gap={GUTTER}>
+      <StaleDataBanner query={scheduleQuery} />
+      {club.slotTemplates.length === 0 && <SetupGuide club={club} onOpenTab={onOpenTab} />}
+      {currentDay && (
+        <DayStrip
+          firstDate={addLocalDays(currentDay.today, -HISTORY_DAY_COUNT)}
+          lastDate={currentDay.lastBookableDate}
+          value={chosenDate ?? currentDay.today}
+          onChange={(date) => setChosenDate(date === currentDay.today ? undefined : date)}
+        />
+      )}
+      {schedule && schedule.slots.length > 0 && (
+        <>
+          <OccupancyCard courts={club.courts} schedule={schedule} />
+          <SegmentedControl label="View" options={DAY_VIEWS} value={view} onChange={setView} />
+        </>
+      )}
+    </Column>
+  );
+  const showsFreeSlots = view === 'freeSlots' && schedule?.slots.length !== 0;
+
+  function renderWithoutBookings(): ReactElement {
+    if (!schedule) {
+      return (
+        <QueryFallback
+          query={scheduleQuery}
+          loadingLabel="Loading bookings"
+          errorTitle="Bookings Did Not Load"
+        />
+      );
+    }
+    if (showsFreeSlots) return <FreeSlots courts={club.courts} slots={schedule.slots} />;
+    return (
+      <EmptyState
+        icon="calendar-outline"
+        title="No Bookings on This Day"
+        message="Bookings appear here with the player's email, beside the slots that you block."
+      />
+    );
+  }
+
+  return (
+    <>
+      <VirtualList
+        data={schedule && !showsFreeSlots ? listDayBookings(schedule.bookings) : []}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <BookingCard booking={item} onRelease={() => setOpenBooking(item)} />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={renderWithoutBookings()}
+        refreshing={refresh.isPending}
+        onRefresh={refresh.handlePress}
+      />
+      {openBooking && <BookingSheet booking={openBooking} onClose={() => setOpenBooking(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { SlotTimes } from '@tanteo/contract';
+import type { ReactNode } from 'react';
+
+import { DateTile } from '../../../../components/booking/DateTile';
+import { ListRow } from '../../../../components/ListRow';
+import { RowGroup } from '../../../../components/RowGroup';
+import { formatSlotTimes } from '../../../../format/bookingLabels';
+import { useTimeFormat } from '../../../../hooks/useTimeFormat';
+
+type SlotSummaryProps = { slot: SlotTimes & { courtName: string }; subtitle: string };
+
+export function SlotSummary({ slot, subtitle }: SlotSummaryProps): ReactNode {
+  const { formatClockTime } = useTimeFormat();
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<DateTile date={slot.localDate} />}
+        title={`${formatSlotTimes(slot, formatClockTime)} · ${slot.courtName}`}
+        subtitle={subtitle}
+      />
+    </RowGroup>
+  );
+}
