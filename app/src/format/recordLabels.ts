@@ -2,6 +2,9 @@ import type { RecordKind } from '../domain/statistics/records';
 import { formatDuration } from './dates';
 import { formatQuantity } from './numbers';
 
+export const RECORDS_EXPLANATION =
+  'Your personal bests in the chosen period, each of which opens the match where you set it.';
+
 /** `requirement` says what sets a record that has no value yet. */
 export const RECORD_LABELS: Record<RecordKind, { title: string; requirement: string }> = {
   longestWinStreak: { title: 'Longest win streak', requirement: 'Win a match' },

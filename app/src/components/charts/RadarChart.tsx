@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
+
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
+import { useTheme } from '../../theme/ThemeContext';
+import { textVariants } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { createRadarShape, getAxisPoint, type RadarShape } from './radarGeometry';
+
+const HEIGHT = 230;
+const CENTER_Y = 120;
+const MAX_RADIUS = 96;
+const LABEL_WIDTH = 76;
+const LABEL_OFFSET = 13;
+/** The width that the labels need on each side of the grid. */
+const LABEL_MARGIN = 56;
+const GRID_RATIOS = [0.25, 0.5, 0.75, 1];
+
+/** Ratios run from 0 at the centre to 1 at the rim; `null` is left out. */
+type RadarAxis = { label: string; ratio: number | null; previousRatio: number | null };
+
+type RadarChartProps = { axes: readonly RadarAxis[]; summary: string };
+
+export function RadarChart({ axes, summary }: RadarChartProps): ReactNode {
+  const { width, onLayout } = useMeasuredWidth();
+  const radius = Math.min(MAX_RADIUS, width / 2 - LABEL_MARGIN);
+
+  return (
+    <View accessible role="img" aria-label={summary} onLayout={onLayout} style={styles.chart}>
+      {radius > 0 && (
+        <>
+          <RadarPlot axes={axes} width={width} radius={radius} />
+          <RadarLabels axes={axes} width={width} radius={radius} />
+        </>
+      )}
+    </View>
+  );
+}
+
+type RadarLayerProps = { axes: readonly RadarAxis[]; width: number; radius: number };
+
+function RadarPlot({ axes, width, radius }: RadarLayerProps): ReactNode {
+  const { colors } = useTheme();
+  const createShape = (getRatio: (axis: RadarAxis) => number | null): RadarShape =>
+    createRadarShape(axes.map(getRatio), radius);
+  const current = createShape((axis) => axis.ratio);
+  const previous = createShape((axis) => axis.previousRatio);
+
+  return (
+    <Svg width={width} height={HEIGHT} viewBox={`${-width / 2} ${-CENTER_Y} ${width} ${HEIGHT}`}>
+      {GRID_RATIOS.map((ratio) => (
+        <Path key={ratio} d={createShape(() => ratio).outlinePath} stroke={colors.border} />
+      ))}
+      {createShape(() => 1).vertices.map(({ x, y }, index) => (
+        <Line key={index} x1={0} y1={0} x2={x} y2={y} stroke={colors.border} strokeWidth={0.5} />
+      ))}
+      <Path d={current.fillPath} fill={colors.accent} fillOpacity={0.2} />
+      <Path
+        d={previous.outlinePath}
+        stroke={colors.secondaryText}
+        strokeWidth={1.5}
+        strokeDasharray="4 3"
+      />
+      {previous.vertices.map(({ x, y }, index) => (
+        <Circle key={index} cx={x} cy={y} r={2} fill={colors.secondaryText} />
+      ))}
+      <Path d={current.outlinePath} stroke={colors.accent} strokeWidth={2} />
+      {current.vertices.map(({ x, y }, index) => (
+        <Circle key={index} cx={x} cy={y} r={3} fill={colors.accent} />
+      ))}
+    </Svg>
+  );
+}
+
+function RadarLabels({ axes, width, radius }: RadarLayerProps): ReactNode {
+  return axes.map(({ label, ratio }, index) => {
+    // Labels are wider than tall, so their centres lie on an ellipse.
+    const { x } = getAxisPoint(index, axes.length, radius + LABEL_WIDTH / 2 - 4);
+    const { y } = getAxisPoint(index, axes.length, radius + LABEL_OFFSET);
+    const position = {
+      left: width / 2 + x - LABEL_WIDTH / 2,
+      top: CENTER_Y + y - textVariants.caption.lineHeight / 2,
+    };
+    return (
+      <AppText
+        key={label}
+        variant="caption"
+        color={ratio === null ? 'secondaryText' : 'text'}
+        align="center"
+        allowFontScaling={false}
+        style={[styles.label, position]}
+      >
+        {label}
+      </AppText>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  chart: { height: HEIGHT },
+  label: { position: 'absolute', width: LABEL_WIDTH },
+});

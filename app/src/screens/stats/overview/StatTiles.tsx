@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Column, Row } from '../../../components/Layout';
+import { ChangeArrow } from '../../../components/stats/ChangeText';
+import type { SkillLevel } from '../../../domain/skill/skillLevel';
+import type { OverviewStats } from '../../../domain/statistics/overviewStats';
+import { listSummaries } from '../../../domain/statistics/playerHistory';
+import { formatLevel, formatPercent, formatQuantity, MISSING_VALUE } from '../../../format/numbers';
+import {
+  describeChange,
+  formatCases,
+  formatRequirement,
+  formatWinCount,
+  getDirection,
+  type CaseUnit,
+  type Direction,
+} from '../../../format/statsLabels';
+import { useTabNavigation } from '../../../navigation/types';
+import { GUTTER, spacing } from '../../../theme/tokens';
+import type { ScopeProps } from '../useStatsScope';
+
+export type TileTab = 'shots' | 'points';
+
+type TileContent = { value: string; caption: string; direction?: Direction };
+
+type StatTilesProps = ScopeProps & { stats: OverviewStats; onOpenTab: (tab: TileTab) => void };
+
+export function StatTiles({ scope, stats, onOpenTab }: StatTilesProps): ReactNode {
+  const navigation = useTabNavigation();
+  const scoredMatchCount = listSummaries(scope.matches).length;
+  const isPartlyScored = scoredMatchCount > 0 && scoredMatchCount < stats.totals.matchCount;
+
+  function describeTotal(key: 'accuracy' | 'pointsWon', unit: CaseUnit): TileContent {
+    const rate = stats.totals[key];
+    return {
+      value: formatPercent(rate.ratio),
+      caption: rate.ratio === null ? formatRequirement(rate, unit) : formatWinCount(rate),
+      direction: describeChange(rate, stats.previousTotals[key], scope.period)?.direction,
+    };
+  }
+
+  return (
+    <Column gap={6}>
+      <Row align="stretch">
+        <Tile
+          label="Accuracy"
+          {...describeTotal('accuracy', 'taggedShot')}
+          onPress={() => onOpenTab('shots')}
+        />
+        <Tile
+          label="Points won"
+          {...describeTotal('pointsWon', 'livePoint')}
+          onPress={() => onOpenTab('points')}
+        />
+        <Tile
+          label="Skill level"
+          {...describeSkill(stats.skill)}
+          onPress={() => navigation.navigate('SkillEstimate')}
+        />
+      </Row>
+      {isPartlyScored && (
+        <AppText variant="footnote" color="secondaryText" align="center">
+          Shots and points come from the {formatCases(scoredMatchCount, 'match')} scored live.
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+function describeSkill(skill: SkillLevel): TileContent {
+  if (skill.status === 'locked') {
+    const missingMatches = formatQuantity(skill.missingMatchCount, 'more match', 'more matches');
+    return { value: MISSING_VALUE, caption: `Needs ${missingMatches}` };
+  }
+  const value = formatLevel(skill.estimate.level);
+  if (skill.isProvisional) return { value, caption: 'Provisional' };
+  if (!skill.change) return { value, caption: skill.label };
+  return {
+    value,
+    caption: `${skill.change > 0 ? 'Up' : 'Down'} ${formatLevel(Math.abs(skill.change))}`,
+    direction: getDirection(skill.change),
+  };
+}
+
+type TileProps = TileContent & { label: string; onPress: () => void };
+
+function Tile({ label, value, caption, direction, onPress }: TileProps): ReactNode {
+  return (
+    <Card
+      accessibilityLabel={`${label}: ${value}, ${caption}`}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
+        {label}
+      </AppText>
+      <Row wrap gap={2}>
+        <AppText variant="title" maxFontSizeMultiplier={1.2}>
+          {value}
+        </AppText>
+        {direction && <ChangeArrow direction={direction} />}
+      </Row>
+      <AppText variant="footnote" color="secondaryText" maxFontSizeMultiplier={1.3}>
+        {caption}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, gap: 2, padding: GUTTER, paddingRight: spacing.xs },
+});

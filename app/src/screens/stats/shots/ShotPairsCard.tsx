@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '../../../components/AppText';
+import { RankedBar } from '../../../components/stats/RankedBar';
+import { StatCard } from '../../../components/stats/StatCard';
+import type { ShotPair } from '../../../domain/statistics/matchSummary';
+import { MIN_SAMPLE_SIZE, toRate } from '../../../domain/statistics/winCount';
+import { SHOT_TYPE_LABELS } from '../../../format/shotLabels';
+import { formatOutcomes } from '../../../format/statsLabels';
+
+const MISSING_ACCURACY_NOTE = `Accuracy needs ${MIN_SAMPLE_SIZE} points with a combination.`;
+
+export function ShotPairsCard({ pairs }: { pairs: ShotPair[] }): ReactNode {
+  const rows = pairs.map((pair) => ({
+    label: `${SHOT_TYPE_LABELS[pair.setupType]}, then ${pair.finishType}`,
+    detail: formatOutcomes(pair),
+    ratio: toRate({ wonCount: pair.winnerCount, totalCount: pair.winnerCount + pair.errorCount })
+      .ratio,
+  }));
+
+  return (
+    <StatCard
+      title="Combinations"
+      explanation="The shots you most often play one after the other in a point, and how often the second is a winner."
+      footnote={rows.some(({ ratio }) => ratio === null) ? MISSING_ACCURACY_NOTE : undefined}
+    >
+      {rows.map((row) => (
+        <RankedBar key={row.label} {...row} />
+      ))}
+      {rows.length === 0 && (
+        <AppText variant="caption" color="secondaryText">
+          Tag a shot in play and then the winner or error that ends the point to see which
+          combinations work.
+        </AppText>
+      )}
+    </StatCard>
+  );
+}

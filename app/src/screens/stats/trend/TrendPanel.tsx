@@ -1,0 +1,82 @@
+import { invariant } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+
+import type { Trend, TrendInterval } from '../../../domain/statistics/trendBuckets';
+import { formatBucketLabel, formatBucketName } from '../../../format/trendLabels';
+import { useTabNavigation } from '../../../navigation/types';
+import type { ScopeProps } from '../useStatsScope';
+import { TrendChart } from './TrendChart';
+import { TrendControls } from './TrendControls';
+import { TrendHeadline } from './TrendHeadline';
+import { describeBucket, type TrendMetric } from './trendMetric';
+import { getTrendWindow, WINDOW_SIZES, type TrendPosition } from './trendWindow';
+
+type TrendPanelProps<Values> = ScopeProps & { trend: Trend<Values>; metric: TrendMetric<Values> };
+
+/** A chart by week or month, under a headline that follows the selected column. */
+export function TrendPanel<Values>({ scope, trend, metric }: TrendPanelProps<Values>): ReactNode {
+  const navigation = useTabNavigation();
+  const [interval, setTrendInterval] = useState<TrendInterval>(
+    trend.week.length > WINDOW_SIZES.week ? 'month' : 'week',
+  );
+  const [position, setPosition] = useState<TrendPosition>({});
+  const { buckets, selectedIndex, pageIndex, pageCount } = getTrendWindow(
+    trend[interval],
+    WINDOW_SIZES[interval],
+    position,
+  );
+
+  const columns = buckets.map((bucket) => {
+    const name = formatBucketName(bucket, interval, scope);
+    const reading = describeBucket(bucket, metric);
+    return {
+      name,
+      reading,
+      matchIds: bucket.matchIds,
+      matchCount: bucket.matchIds.length,
+      rate: metric.getRate(bucket),
+      label: formatBucketLabel(bucket.startDate, interval),
+      accessibilityLabel: `${name}: ${reading.value}, ${reading.detail}`,
+    };
+  });
+  const selectedColumn = columns[selectedIndex];
+  invariant(selectedColumn, 'A trend always has a bucket for today');
+  const { name, reading, matchIds } = selectedColumn;
+  const values = columns.map((column) => column.reading.value);
+
+  function openMatches(): void {
+    navigation.navigate('StatsMatches', { title: name, matchIds });
+  }
+
+  function selectColumn(index: number): void {
+    setPosition({ pageIndex, selectedDate: buckets[index]?.startDate });
+  }
+
+  function changeInterval(nextInterval: TrendInterval): void {
+    setTrendInterval(nextInterval);
+    setPosition({});
+  }
+
+  return (
+    <>
+      <TrendHeadline
+        name={name}
+        {...reading}
+        onOpenMatches={matchIds.length > 0 ? openMatches : undefined}
+      />
+      <TrendChart
+        type={metric.chartType}
+        columns={columns}
+        summary={`${metric.label} by ${interval}, oldest first: ${values.join(', ')}`}
+        selection={{ index: selectedIndex, onSelect: selectColumn }}
+      />
+      <TrendControls
+        interval={interval}
+        pageIndex={pageIndex}
+        pageCount={pageCount}
+        onChangeInterval={changeInterval}
+        onChangePage={(index) => setPosition({ pageIndex: index })}
+      />
+    </>
+  );
+}
