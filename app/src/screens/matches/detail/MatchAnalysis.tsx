@@ -4,10 +4,10 @@ import { Banner } from '../../../components/Banner';
 import { LoadingState } from '../../../components/LoadingState';
 import { TipCard } from '../../../components/TipCard';
 import type { CompletedMatch } from '../../../domain/matches/types';
-import { computeMatchFlow } from '../../../domain/statistics/matchFlow';
 import type { MatchSummary } from '../../../domain/statistics/matchSummary';
-import { useMatchLog } from '../../../hooks/useMatchLog';
+import { useMatchFlow } from '../../../hooks/useMatchFlow';
 import { GamesCard } from './GamesCard';
+import { MatchShotsCard } from './MatchShotsCard';
 import { MomentumCard } from './MomentumCard';
 import { TeamComparisonCard } from './TeamComparisonCard';
 
@@ -34,23 +34,24 @@ export function MatchAnalysis({ match }: { match: CompletedMatch }): ReactNode {
 type PointAnalysisProps = { match: CompletedMatch; summary: MatchSummary };
 
 function PointAnalysis({ match, summary }: PointAnalysisProps): ReactNode {
-  const logState = useMatchLog(match.id);
-  if (logState.status === 'loading') return <LoadingState label="Loading the points" />;
-  const flow = logState.status === 'loaded' ? computeMatchFlow(match.format, logState.log) : null;
+  const flowState = useMatchFlow(match);
+  if (flowState.status === 'loading') return <LoadingState label="Loading the points" />;
+  const flow = flowState.status === 'loaded' ? flowState.flow : null;
 
   return (
     <>
-      {logState.status === 'missing' && <Banner message={UNREADABLE_LOG_MESSAGE} />}
-      {logState.status === 'failed' && (
+      {flowState.status === 'missing' && <Banner message={UNREADABLE_LOG_MESSAGE} />}
+      {flowState.status === 'failed' && (
         <Banner
           tone="danger"
           message={UNREADABLE_LOG_MESSAGE}
-          action={{ label: 'Try Again', onPress: logState.retry }}
+          action={{ label: 'Try Again', onPress: flowState.retry }}
         />
       )}
       {flow && <MomentumCard flow={flow} longestPointRun={summary.longestPointRun} />}
       <TeamComparisonCard match={match} />
       {flow && <GamesCard sets={flow.sets} />}
+      <MatchShotsCard match={match} />
     </>
   );
 }

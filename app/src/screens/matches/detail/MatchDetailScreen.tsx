@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '../../../components/EmptyState';
+import { MatchJournalCard } from '../../../components/journal/MatchJournalCard';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { ShareResultButton } from '../../../components/share/ShareResultButton';
 import type { TabScreenProps } from '../../../navigation/types';
 import { useRecord } from '../../../stores/StoresContext';
 import { MatchActions } from './MatchActions';
@@ -32,12 +34,17 @@ export function MatchDetailScreen({ navigation, route }: TabScreenProps<'MatchDe
 
   return (
     <Screen
-      header={<ScreenHeader title="Match" />}
+      header={
+        <ScreenHeader title="Match">
+          {match.status === 'completed' && <ShareResultButton match={match} />}
+        </ScreenHeader>
+      }
       footer={canBeScored && <ScoringButtons match={match} />}
     >
       <MatchOverview match={match} />
       {canBeScored && <MatchPreparation match={match} />}
       {match.status === 'completed' && <MatchAnalysis match={match} />}
+      {!canBeScored && <MatchJournalCard matchId={match.id} />}
       <MatchFacts match={match} />
       <MatchActions match={match} />
     </Screen>

@@ -1,0 +1,57 @@
+import type { SkillReport } from '../../domain/skill/skillReport';
+import { sumShotCounts, type ShotTotals } from '../../domain/statistics/shotTypeStats';
+import type { Rate } from '../../domain/statistics/winCount';
+import { formatCount, formatPercent, formatQuantity, MISSING_VALUE } from '../numbers';
+import { SHOT_TYPE_LABELS } from '../shotLabels';
+
+export function renderShotTable({ shotTypes }: SkillReport): string {
+  return renderTable(
+    ['Shot', 'In play', 'Winners', 'Errors', 'Accuracy'],
+    [
+      ...shotTypes.map((stats) => formatShotRow(SHOT_TYPE_LABELS[stats.type], stats)),
+      formatShotRow('All shots', sumShotCounts(shotTypes)),
+    ],
+    'Accuracy is winners out of winners and errors.',
+  );
+}
+
+export function renderPointTable({ pointStats, shotPatterns }: SkillReport): string {
+  const scoredMatches = formatQuantity(pointStats.scoredMatchCount, 'match', 'matches');
+  return renderTable(
+    ['Figure', 'Count', 'Rate'],
+    [
+      formatRateRow('Points won on serve', pointStats.servePoints),
+      formatRateRow('Points won on return', pointStats.returnPoints),
+      formatRateRow('Service games held', pointStats.serviceGames),
+      formatRateRow('Break points converted', pointStats.breakPointsEarned),
+      formatRateRow('Break points saved', pointStats.breakPointsFaced),
+      formatRateRow('Games won from deuce', pointStats.deuceGames),
+      formatRateRow('Accuracy on pressure points', shotPatterns.onPressurePoints),
+      formatRateRow('Accuracy on other points', shotPatterns.onOtherPoints),
+    ],
+    `${scoredMatches} scored live, ${pointStats.serveMatchCount} with the server known.`,
+  );
+}
+
+function formatShotRow(label: string, totals: ShotTotals): string[] {
+  const counts = [totals.inPlayCount, totals.winnerCount, totals.errorCount];
+  return [label, ...counts.map(formatCount), formatPercent(totals.accuracy.ratio)];
+}
+
+function formatRateRow(label: string, { wonCount, totalCount, ratio }: Rate): string[] {
+  const counts = `${formatCount(wonCount)} of ${formatCount(totalCount)}`;
+  return [label, totalCount > 0 ? counts : MISSING_VALUE, formatPercent(ratio)];
+}
+
+function renderTable(headings: string[], rows: string[][], caption: string): string {
+  return `
+    <table>
+      ${renderRow(headings, 'th')}
+      ${rows.map((cells) => renderRow(cells, 'td')).join('')}
+    </table>
+    <small>${caption}</small>`;
+}
+
+function renderRow(cells: string[], tagName: 'th' | 'td'): string {
+  return `<tr>${cells.map((cell) => `<${tagName}>${cell}</${tagName}>`).join('')}</tr>`;
+}
