@@ -3,7 +3,8 @@ import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 
 import { roundLevel } from '../skill/estimateLevel';
-import { HANDS, MAX_LEVEL, MIN_LEVEL } from './types';
+import { isDuplicateName } from './mates';
+import { HANDS, MAX_LEVEL, MIN_LEVEL, type Mate } from './types';
 
 const LEVEL_STEP = 0.1;
 const INITIAL_STEPPER_LEVEL = 3;
@@ -30,12 +31,25 @@ export const profileFormSchema = z.object({
 export type ProfileFormValues = z.input<typeof profileFormSchema>;
 export type ProfileDetails = z.output<typeof profileFormSchema>;
 
-export const mateFormSchema = z.object({
+const mateFormSchema = z.object({
   name: nameSchema,
   level: levelTextSchema,
   note: z.string().trim().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters`),
 });
 export type MateDetails = z.output<typeof mateFormSchema>;
+
+/** Returns the rules for the mate `mateId`, who may be new or one of `mates`. */
+export function createMateFormSchema(
+  mates: readonly Mate[],
+  mateId: string,
+): typeof mateFormSchema {
+  return mateFormSchema.extend({
+    name: nameSchema.refine(
+      (name) => !isDuplicateName(mates, mateId, name),
+      'You already have a mate with this name. Add a surname or an initial.',
+    ),
+  });
+}
 
 /** Returns `null` when `text` is blank or is not a valid level. */
 export function parseLevelText(text: string): number | null {
