@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, type FastifyRequest, LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
@@ -12,6 +11,7 @@ import { healthRoutes } from './health/routes';
 import { ApiError } from './http/ApiError';
 import { createErrorHandler, MAX_BODY_BYTES } from './http/errorHandler';
 import { createLoggerOptions, logResponse, type LogStream } from './http/logging';
+import { registerSecurityHeaders } from './http/securityHeaders';
 import { managerBookingRoutes } from './manager/bookingRoutes';
 import { managerClubRoutes } from './manager/clubRoutes';
 
@@ -55,13 +55,10 @@ export function createServer(options: ServerOptions): FastifyInstance {
     throw new ApiError('not_found', 'No route matches this method and path');
   });
   server.addHook('onRequest', removeEmptyBodyContentType);
-  server.addHook('onRequest', async (_request, reply) => {
-    reply.header('cache-control', 'no-store');
-  });
   server.addHook('onResponse', logResponse);
   server.decorateRequest('account');
 
-  server.register(helmet);
+  registerSecurityHeaders(server);
   server.register(rateLimit, {
     max: rateLimitPerMinute,
     timeWindow: '1 minute',

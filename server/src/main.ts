@@ -1,3 +1,5 @@
+import pino from 'pino';
+
 import { closeOnSignal } from './closeOnSignal';
 import { parseSettings, settingsSchema } from './config';
 import { createServer } from './createServer';
@@ -18,7 +20,8 @@ await runCommand(async () => {
     authSecret: settings.AUTH_SECRET,
     rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,
     trustProxy: settings.TRUST_PROXY,
-    logStream: process.stdout,
+    // Buffering saves a system call a request. Pino flushes the buffer on exit.
+    logStream: pino.destination({ sync: false, minLength: 4096, periodicFlush: 250 }),
   });
   closeOnSignal(server, storage);
   await server.listen({ host: settings.HOST, port: settings.PORT });

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 
 import type { VerifyResponse } from '@tanteo/contract';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 
 import type { Storage } from '../dependencies';
 import { getAccount } from './accounts';

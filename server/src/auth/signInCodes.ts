@@ -5,7 +5,8 @@ import {
   SIGN_IN_CODE_LIFETIME_MINUTES,
   type VerifyRequest,
 } from '@tanteo/contract';
-import { addMinutes, subHours } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subHours } from 'date-fns/subHours';
 
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';

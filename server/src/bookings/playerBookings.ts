@@ -5,7 +5,9 @@ import {
   isCancellableByPlayer,
   MAX_FUTURE_BOOKING_COUNT,
 } from '@tanteo/contract';
-import { isAfter, isEqual, min } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
+import { isEqual } from 'date-fns/isEqual';
+import { min } from 'date-fns/min';
 
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';

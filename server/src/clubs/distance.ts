@@ -17,6 +17,6 @@ export function toUnitVector({ lat, lon }: Coordinates): [number, number, number
 export function getDistanceKm(from: Coordinates, to: Coordinates): number {
   const [fromX, fromY, fromZ] = toUnitVector(from);
   const [toX, toY, toZ] = toUnitVector(to);
-  const chordLength = Math.hypot(toX - fromX, toY - fromY, toZ - fromZ);
+  const chordLength = Math.sqrt((toX - fromX) ** 2 + (toY - fromY) ** 2 + (toZ - fromZ) ** 2);
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, chordLength / 2));
 }

@@ -1,5 +1,6 @@
 import { type Booking, SIGN_IN_CODE_LIFETIME_MINUTES } from '@tanteo/contract';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { Mail } from './types';
 

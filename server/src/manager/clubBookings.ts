@@ -1,5 +1,5 @@
 import type { BlockRequest, ClubBooking, ClubDay } from '@tanteo/contract';
-import { isAfter } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
 
 import { getBooking, listBookings } from '../bookings/readBookings';
 import { getBookableSlot, lockCourt, reserveSlot } from '../bookings/reserveSlot';

@@ -29,13 +29,15 @@ async function* decodeUtf8(chunks: AsyncIterable<Buffer>): AsyncGenerator<string
 /** Returns undefined for a place that GeoNames lists without coordinates. */
 function parsePlace({ record, info }: ParsedLine): PostalCodeRow | undefined {
   // The last column is often empty, and editors remove the tab before it.
-  if (record.length < COLUMN_COUNT - 1) {
+  if (record.length !== COLUMN_COUNT && record.length !== COLUMN_COUNT - 1) {
     throw new Error(
       `line ${info.lines}: expected ${COLUMN_COUNT} tab-separated columns, found ${record.length}`,
     );
   }
-  const [country, postal = '', placeName] = record;
-  const [lat, lon] = record.slice(9);
+  // The format has no quoting, so a name may hold a lone quote. Spreadsheets quote whole values.
+  const values = record.map((value) => value.replace(/^"(.*)"$/, '$1'));
+  const [country, postal = '', placeName] = values;
+  const [lat, lon] = values.slice(9);
   if (lat === '' && lon === '') {
     return undefined;
   }

@@ -24,6 +24,7 @@ test.each([
   ['a plain file', LINE, 'ES.txt'],
   ['a gzipped file', gzipSync(LINE), 'ES.txt.gz'],
   ['a byte order mark, CRLF and blank lines', `\uFEFF${LINE.trim()}\r\n\r\n`, 'ES.txt'],
+  ['quoted values', LINE.replace(/[^\t\n]+/g, '"$&"'), 'ES.txt'],
   ['decimal commas', buildGeoNamesLine({ lat: '40,25', lon: '-3,5' }), 'ES.txt'],
 ])('imports %s, whose code takes precedence over its region', async (_name, content, fileName) => {
   await importFiles(writeTemporaryFile(content, fileName));
@@ -85,6 +86,7 @@ test('reports progress after each batch', async () => {
 
 test.each([
   ['line 2: expected 12 tab-separated columns', `${LINE}ES;28001;Madrid\n`, 'ES.txt'],
+  ['found 13', buildGeoNamesLine({ placeName: 'Two\tcolumns' }), 'ES.txt'],
   ['line 1: invalid lat "north"', buildGeoNamesLine({ lat: 'north' }), 'ES.txt'],
   ['line 1: "8001" is not a postal code of ES', buildGeoNamesLine({ code: '8001' }), 'ES.txt'],
   ['not valid for encoding utf-8', Buffer.from(LINE, 'latin1'), 'ES.txt'],

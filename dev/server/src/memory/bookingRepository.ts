@@ -4,7 +4,7 @@ import type {
   BookingRepository,
   StoredBooking,
 } from '@tanteo/server/bookings/types';
-import { areIntervalsOverlapping } from 'date-fns';
+import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
 import { orderBy, remove } from 'es-toolkit';
 
 import { getRow, type Tables } from './tables';

@@ -5,7 +5,7 @@ import { createBlock } from '@tanteo/server/manager/clubBookings';
 import { replaceCourts, replaceSlotTemplates } from '@tanteo/server/manager/clubSetup';
 import { createClub } from '@tanteo/server/manager/ownership';
 import { getSlotGrid } from '@tanteo/server/slots/getSlotGrid';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { range } from 'es-toolkit';
 
 import { SAMPLE_CLUBS, type SampleClub } from './sampleClubs';
