@@ -1,8 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-import { API_URL } from './support/api';
 import { getLaunchOptions } from './support/chromium';
-import { API_PORT, PREVIEW_PORT } from './support/ports';
+import { PREVIEW_PORT } from './support/ports';
 
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -34,17 +33,10 @@ export default defineConfig({
     { name: 'journeys', testDir: 'journeys', use: { viewport: LARGE_PHONE } },
     ...screenshotProjects,
   ],
-  webServer: [
-    {
-      command: `npx sirv output/preview --host 127.0.0.1 --port ${PREVIEW_PORT} --quiet`,
-      cwd: '..',
-      url: PREVIEW_URL,
-    },
-    {
-      command: 'npx tsx dev/server/src/main.ts',
-      cwd: '..',
-      url: `${API_URL}/health`,
-      env: { HOST: '127.0.0.1', PORT: String(API_PORT), DATABASE_URL: '' },
-    },
-  ],
+  globalSetup: './support/globalSetup.ts',
+  webServer: {
+    command: `npx sirv output/preview --host 127.0.0.1 --port ${PREVIEW_PORT} --quiet`,
+    cwd: '..',
+    url: PREVIEW_URL,
+  },
 });
