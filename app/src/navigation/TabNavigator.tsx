@@ -52,7 +52,7 @@ export function TabNavigator(): ReactNode {
           headerShown: false,
           tabBarLabelPosition: 'below-icon',
           tabBarAllowFontScaling: false,
-          tabBarLabelStyle: textVariants.footnote,
+          tabBarLabelStyle: { ...textVariants.footnote, fontFamily: 'System' },
           tabBarInactiveTintColor: colors.secondaryText,
           tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         }}
