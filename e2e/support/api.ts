@@ -6,3 +6,13 @@ export async function readLatestMail(email: string) {
   const response = await fetch(`${API_URL}/dev/mail?${new URLSearchParams({ to: email })}`);
   return response.json();
 }
+
+/** Creates a club in Madrid without courts or hours, and its manager's account. */
+export async function createClub(name: string, managerEmail: string) {
+  const response = await fetch(`${API_URL}/dev/clubs`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ name, managerEmail }),
+  });
+  if (!response.ok) throw new Error(`POST /dev/clubs returned ${response.status}`);
+}

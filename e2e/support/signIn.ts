@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { readLatestMail } from './api';
-import { pressButton } from './app';
+import { openTab, pressButton } from './app';
 
 /** Completes the open Sign In screen, which submits as soon as the code has six digits. */
 export async function completeSignIn(page: Page, email: string) {
@@ -12,4 +12,17 @@ export async function completeSignIn(page: Page, email: string) {
   const mail = await readLatestMail(email);
   await codeField.fill(mail.text.match(/\d{6}/)[0]);
   await expect(codeField).toBeHidden();
+}
+
+export async function openAccount(page: Page) {
+  await openTab(page, 'Profile');
+  await pressButton(page, /^Account,/);
+}
+
+/** Starts signed out, and ends on the Bookings tab of the console. */
+export async function openManagerConsole(page: Page, managerEmail: string) {
+  await openAccount(page);
+  await pressButton(page, 'Sign In');
+  await completeSignIn(page, managerEmail);
+  await pressButton(page, /^Club Manager Console/);
 }

@@ -13,7 +13,8 @@ export function toClockTime(minuteCount: number): string {
 }
 
 type SlotPlan = {
-  startTimes: string[];
+  /** The start of each slot, in minutes from midnight of the opening day. */
+  startMinutes: number[];
   /** The time before closing that is too short for a slot. */
   unusedMinutes: number;
   closesNextDay: boolean;
@@ -24,14 +25,12 @@ export function getSlotPlan(hours: OpeningHours): SlotPlan {
   const openMinutes = endMinute - startMinute;
 
   return {
-    startTimes: range(Math.floor(openMinutes / hours.lengthMin)).map((slotIndex) =>
-      toClockTime(startMinute + slotIndex * hours.lengthMin),
-    ),
+    startMinutes: range(startMinute, endMinute - hours.lengthMin + 1, hours.lengthMin),
     unusedMinutes: openMinutes % hours.lengthMin,
     closesNextDay: endMinute > minutesInDay,
   };
 }
 
 export function countWeeklySlots(templates: SlotTemplate[]): number {
-  return sumBy(templates, (template) => getSlotPlan(template).startTimes.length);
+  return sumBy(templates, (template) => getSlotPlan(template).startMinutes.length);
 }

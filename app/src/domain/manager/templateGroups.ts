@@ -21,7 +21,7 @@ export type OpeningHours = z.infer<typeof openingHoursSchema>;
 
 const DEFAULT_HOURS: OpeningHours = { open: '09:00', close: '22:30', lengthMin: 90 };
 
-function getHoursKey({ open, close, lengthMin }: OpeningHours): string {
+export function getHoursKey({ open, close, lengthMin }: OpeningHours): string {
   return `${open} ${close} ${lengthMin}`;
 }
 
@@ -76,9 +76,9 @@ export function findOverlappingTemplates(
   templates: SlotTemplate[],
   group: TemplateGroup,
 ): SlotTemplate[] {
-  const groupTemplateList = expandGroup(group);
+  const newTemplates = expandGroup(group);
   return templates.filter((template) =>
-    groupTemplateList.some((other) => areTemplatesOverlapping(template, other)),
+    newTemplates.some((other) => areTemplatesOverlapping(template, other)),
   );
 }
 

@@ -30,7 +30,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
   return (
     <SignInLayout
       title="Get on Court"
-      message={`Enter your email and we will send you a ${SIGN_IN_CODE_LENGTH}-digit code. There is no password.`}
+      message={`We will email you a ${SIGN_IN_CODE_LENGTH}-digit code, so there is no password to remember.`}
       footer={
         <SubmitButton
           label="Send Code"

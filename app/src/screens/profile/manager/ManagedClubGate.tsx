@@ -5,11 +5,15 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useManagedClub } from '../../../hooks/useManagedClub';
+import type { RecoveringQuery } from '../../../hooks/useRecoveringQuery';
 import { useTabNavigation } from '../../../navigation/types';
 import { useAccount } from '../../../stores/account';
-import { QueryFallback } from './QueryStatus';
+import { QueryFallback } from './QueryFallback';
 
-type ManagedClubGateProps = { title: string; children: (club: ManagedClub) => ReactNode };
+type ManagedClubGateProps = {
+  title: string;
+  children: (club: ManagedClub, clubQuery: RecoveringQuery<ManagedClub>) => ReactNode;
+};
 
 /** Renders `children` for a manager whose club has loaded, and else a screen that says why not. */
 export function ManagedClubGate(props: ManagedClubGateProps): ReactNode {
@@ -40,7 +44,7 @@ export function ManagedClubGate(props: ManagedClubGateProps): ReactNode {
 
 function ClubLoader({ title, children }: ManagedClubGateProps): ReactNode {
   const clubQuery = useManagedClub();
-  if (clubQuery.data) return children(clubQuery.data);
+  if (clubQuery.data) return children(clubQuery.data, clubQuery);
 
   return (
     <Screen header={<ScreenHeader title={title} />}>

@@ -6,7 +6,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScrollArea } from '../../../components/ScrollArea';
 import { TopTabs } from '../../../components/TopTabs';
-import { useManagedClub } from '../../../hooks/useManagedClub';
+import type { RecoveringQuery } from '../../../hooks/useRecoveringQuery';
 import { useTabNavigation } from '../../../navigation/types';
 import { BookingsTab } from './bookings/BookingsTab';
 import { ClubProfileTab } from './club/ClubProfileTab';
@@ -23,13 +23,16 @@ const TITLE = 'Club Manager Console';
 
 export function ManagerConsoleScreen(): ReactNode {
   return (
-    <ManagedClubGate title={TITLE}>{(club) => <ManagerConsole club={club} />}</ManagedClubGate>
+    <ManagedClubGate title={TITLE}>
+      {(club, clubQuery) => <ManagerConsole club={club} clubQuery={clubQuery} />}
+    </ManagedClubGate>
   );
 }
 
-function ManagerConsole({ club }: { club: ManagedClub }): ReactNode {
+type ManagerConsoleProps = { club: ManagedClub; clubQuery: RecoveringQuery<ManagedClub> };
+
+function ManagerConsole({ club, clubQuery }: ManagerConsoleProps): ReactNode {
   const navigation = useTabNavigation();
-  const clubQuery = useManagedClub();
   const [tab, setTab] = useState<ConsoleTab>('bookings');
   // The form lives here, so that its edits outlast a change of tab.
   const profileForm = useClubProfileForm(club);

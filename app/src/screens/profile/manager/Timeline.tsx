@@ -1,4 +1,3 @@
-import { minutesInHour } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
@@ -21,17 +20,16 @@ type TimelineProps = {
   accessibilityLabel: string;
 };
 
-/** Rows of time ranges over one axis, which runs from the earliest hour to the latest. */
+/** Rows of time ranges over one axis, which runs from the earliest start to the latest end. */
 export function Timeline({ rows, labelWidth, accessibilityLabel }: TimelineProps): ReactNode {
   const { colors } = useTheme();
   const { formatClockTime } = useTimeFormat();
   const allSegments = rows.flatMap(({ segments }) => segments);
   if (allSegments.length === 0) return null;
 
-  const startHours = allSegments.map(({ startMinute }) => Math.floor(startMinute / minutesInHour));
-  const endHours = allSegments.map(({ endMinute }) => Math.ceil(endMinute / minutesInHour));
-  const firstMinute = Math.min(...startHours) * minutesInHour;
-  const lastMinute = Math.max(...endHours) * minutesInHour;
+  const firstMinute = Math.min(...allSegments.map(({ startMinute }) => startMinute));
+  const lastMinute = Math.max(...allSegments.map(({ endMinute }) => endMinute));
+  const middleMinute = Math.round((firstMinute + lastMinute) / 2);
   const toAxisLength = (minuteCount: number): DimensionValue =>
     `${(100 * minuteCount) / (lastMinute - firstMinute)}%`;
 
@@ -61,7 +59,7 @@ export function Timeline({ rows, labelWidth, accessibilityLabel }: TimelineProps
         </Row>
       ))}
       <Row justify="space-between" style={{ marginLeft: labelWidth }}>
-        {[firstMinute, (firstMinute + lastMinute) / 2, lastMinute].map((minute) => (
+        {[firstMinute, middleMinute, lastMinute].map((minute) => (
           <TimelineLabel key={minute} text={formatClockTime(toClockTime(minute))} />
         ))}
       </Row>

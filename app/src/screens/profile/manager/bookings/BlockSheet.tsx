@@ -7,10 +7,10 @@ import { SubmitButton } from '../../../../components/form/SubmitButton';
 import { FormTextField } from '../../../../components/form/TextField';
 import { Sheet } from '../../../../components/Sheet';
 import { formatSlotDate } from '../../../../format/bookingLabels';
-import { useManagedClubActions } from '../../../../hooks/useManagedClub';
+import { useManagedClubActions } from '../../../../hooks/useManagedClubActions';
 import { useGuardedClose } from '../../../../hooks/useUnsavedChanges';
 import { useEditorSubmission } from '../useEditorSubmission';
-import { SlotSummary } from './SlotSummary';
+import { SlotRow } from './SlotRow';
 import { SuggestionChips } from './SuggestionChips';
 
 const SUGGESTED_NOTES = ['Phone booking', 'Lesson', 'Repairs'];
@@ -35,7 +35,7 @@ export function BlockSheet({ slot, onClose }: { slot: CourtSlot; onClose: () => 
       onClose={handleClose}
       footer={<SubmitButton label="Block Slot" error={error} onPress={submitBlock} />}
     >
-      <SlotSummary slot={slot} subtitle={formatSlotDate(slot.localDate)} />
+      <SlotRow slot={slot} subtitle={formatSlotDate(slot.localDate)} />
       <FormTextField
         control={control}
         name="note"

@@ -13,10 +13,10 @@ import { useClubSchedule } from '../../../../hooks/useManagedClub';
 import { usePressGuard } from '../../../../hooks/usePressGuard';
 import { GUTTER } from '../../../../theme/tokens';
 import type { ConsoleTab } from '../consoleTabs';
-import { QueryFallback } from '../QueryStatus';
+import { QueryFallback } from '../QueryFallback';
 import { StaleDataBanner } from '../StaleDataBanner';
-import { BookingCard } from './BookingCard';
 import { CancelBookingSheet } from './CancelBookingSheet';
+import { ClubBookingCard } from './ClubBookingCard';
 import { FreeSlots } from './FreeSlots';
 import { OccupancyCard } from './OccupancyCard';
 import { SetupGuide } from './SetupGuide';
@@ -93,7 +93,7 @@ export function BookingsTab({ club, onOpenTab }: BookingsTabProps): ReactNode {
         data={schedule && !showsFreeSlots ? listDayBookings(schedule.bookings) : []}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <BookingCard booking={item} onRelease={() => setOpenBooking(item)} />
+          <ClubBookingCard booking={item} onRelease={() => setOpenBooking(item)} />
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={renderWithoutBookings()}

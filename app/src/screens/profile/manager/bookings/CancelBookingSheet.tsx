@@ -7,10 +7,10 @@ import { SubmitButton } from '../../../../components/form/SubmitButton';
 import { FormTextField } from '../../../../components/form/TextField';
 import { Sheet } from '../../../../components/Sheet';
 import { formatBookingHolder } from '../../../../format/managerLabels';
-import { useManagedClubActions } from '../../../../hooks/useManagedClub';
+import { useManagedClubActions } from '../../../../hooks/useManagedClubActions';
 import { useGuardedClose } from '../../../../hooks/useUnsavedChanges';
 import { useEditorSubmission } from '../useEditorSubmission';
-import { SlotSummary } from './SlotSummary';
+import { SlotRow } from './SlotRow';
 import { SuggestionChips } from './SuggestionChips';
 
 const SUGGESTED_REASONS = ['Rain', 'Court repairs', 'Club closed'];
@@ -42,7 +42,7 @@ export function CancelBookingSheet({ booking, onClose }: CancelBookingSheetProps
         />
       }
     >
-      <SlotSummary slot={booking} subtitle={formatBookingHolder(booking)} />
+      <SlotRow slot={booking} subtitle={formatBookingHolder(booking)} />
       <FormTextField
         control={control}
         name="reason"

@@ -5,9 +5,9 @@ import { AppText } from '../../../../components/AppText';
 import { SubmitButton } from '../../../../components/form/SubmitButton';
 import { Sheet } from '../../../../components/Sheet';
 import { formatBookingHolder } from '../../../../format/managerLabels';
-import { useManagedClubActions } from '../../../../hooks/useManagedClub';
+import { useManagedClubActions } from '../../../../hooks/useManagedClubActions';
 import { useEditorSubmission } from '../useEditorSubmission';
-import { SlotSummary } from './SlotSummary';
+import { SlotRow } from './SlotRow';
 
 type UnblockSheetProps = { booking: ClubBooking; onClose: () => void };
 
@@ -27,7 +27,7 @@ export function UnblockSheet({ booking, onClose }: UnblockSheetProps): ReactNode
         />
       }
     >
-      <SlotSummary slot={booking} subtitle={formatBookingHolder(booking)} />
+      <SlotRow slot={booking} subtitle={formatBookingHolder(booking)} />
       <AppText color="secondaryText">Players will be able to book this slot again.</AppText>
     </Sheet>
   );

@@ -4,7 +4,7 @@ import { useFormState } from 'react-hook-form';
 import { SubmitButton } from '../../../../components/form/SubmitButton';
 import { useShowToast } from '../../../../components/Toast';
 import { toClubProfileFormValues } from '../../../../domain/manager/clubProfileForm';
-import { useManagedClubActions } from '../../../../hooks/useManagedClub';
+import { useManagedClubActions } from '../../../../hooks/useManagedClubActions';
 import { useSubmission } from '../../../../hooks/useSubmission';
 import type { ClubProfileForm } from './useClubProfileForm';
 

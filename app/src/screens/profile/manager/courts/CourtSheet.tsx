@@ -10,7 +10,7 @@ import { FormTextField } from '../../../../components/form/TextField';
 import { Sheet } from '../../../../components/Sheet';
 import { createCourtSchema, excludeCourt, upsertCourt } from '../../../../domain/manager/courts';
 import { formatCourtType } from '../../../../format/bookingLabels';
-import { useManagedClubActions } from '../../../../hooks/useManagedClub';
+import { useManagedClubActions } from '../../../../hooks/useManagedClubActions';
 import { useGuardedClose } from '../../../../hooks/useUnsavedChanges';
 import { useServices } from '../../../../services/ServicesContext';
 import { useEditorSubmission } from '../useEditorSubmission';
@@ -39,7 +39,7 @@ export function CourtSheet({ court, courts, onClose }: CourtSheetProps): ReactNo
   const saveCourt = handleSubmit((input) =>
     submitAndClose(
       () => updateCourts((currentCourts) => upsertCourt(currentCourts, input)),
-      `${input.name} saved.`,
+      'Court saved.',
     ),
   );
 
@@ -53,7 +53,7 @@ export function CourtSheet({ court, courts, onClose }: CourtSheetProps): ReactNo
     if (!isConfirmed) return;
     await submitAndClose(
       () => updateCourts((currentCourts) => excludeCourt(currentCourts, court.id)),
-      `${court.name} removed.`,
+      'Court removed.',
     );
   }
 

@@ -5,14 +5,14 @@ import { Card } from '../../../../components/Card';
 import { CardHeader } from '../../../../components/CardHeader';
 import { Row } from '../../../../components/Layout';
 import { Pill } from '../../../../components/Pill';
-import { getSlotPlan } from '../../../../domain/manager/openingHours';
+import { getSlotPlan, toClockTime } from '../../../../domain/manager/openingHours';
 import type { OpeningHours } from '../../../../domain/manager/templateGroups';
 import { formatQuantity } from '../../../../format/numbers';
 import { useTimeFormat } from '../../../../hooks/useTimeFormat';
 
 export function SlotPreviewCard({ hours }: { hours: OpeningHours }): ReactNode {
   const { formatClockTime } = useTimeFormat();
-  const { startTimes, unusedMinutes, closesNextDay } = getSlotPlan(hours);
+  const { startMinutes, unusedMinutes, closesNextDay } = getSlotPlan(hours);
   const notes = [
     closesNextDay && `Closes at ${formatClockTime(hours.close)} the next day.`,
     unusedMinutes > 0 && `The last ${unusedMinutes} min are too short for a slot.`,
@@ -21,10 +21,10 @@ export function SlotPreviewCard({ hours }: { hours: OpeningHours }): ReactNode {
 
   return (
     <Card>
-      <CardHeader title={`${formatQuantity(startTimes.length, 'slot')} a day on each court`} />
+      <CardHeader title={`${formatQuantity(startMinutes.length, 'slot')} a day on each court`} />
       <Row wrap gap={6}>
-        {startTimes.map((startTime) => (
-          <Pill key={startTime} label={formatClockTime(startTime)} tone="accent" />
+        {startMinutes.map((startMinute) => (
+          <Pill key={startMinute} label={formatClockTime(toClockTime(startMinute))} tone="accent" />
         ))}
       </Row>
       <AppText variant="caption" color="secondaryText">

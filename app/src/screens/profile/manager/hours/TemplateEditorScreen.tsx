@@ -18,7 +18,7 @@ import {
   type TemplateGroup,
 } from '../../../../domain/manager/templateGroups';
 import { formatTemplateGroup } from '../../../../format/managerLabels';
-import { useManagedClubActions } from '../../../../hooks/useManagedClub';
+import { useManagedClubActions } from '../../../../hooks/useManagedClubActions';
 import { useTimeFormat } from '../../../../hooks/useTimeFormat';
 import { useLeaveGuard } from '../../../../hooks/useUnsavedChanges';
 import { useTabNavigation, type TabScreenProps } from '../../../../navigation/types';

@@ -1,29 +1,32 @@
-import { getOpeningRange, type SlotTemplate } from '@tanteo/contract';
+import type { SlotTemplate } from '@tanteo/contract';
 import { uniqBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { AppText } from '../../../../components/AppText';
 import { Card } from '../../../../components/Card';
 import { CardHeader } from '../../../../components/CardHeader';
-import { countWeeklySlots } from '../../../../domain/manager/openingHours';
-import { WEEKDAYS } from '../../../../domain/manager/templateGroups';
+import { countWeeklySlots, getSlotPlan } from '../../../../domain/manager/openingHours';
+import { getHoursKey, WEEKDAYS } from '../../../../domain/manager/templateGroups';
 import { formatWeekday, formatWeeklySlots } from '../../../../format/managerLabels';
 import { formatQuantity } from '../../../../format/numbers';
 import { Timeline, type TimelineSegment } from '../Timeline';
 
-function listOpenSegments(templates: SlotTemplate[], weekday: number): TimelineSegment[] {
+function listSlotSegments(templates: SlotTemplate[], weekday: number): TimelineSegment[] {
   const dayTemplates = templates.filter((template) => template.weekday === weekday);
-  return uniqBy(dayTemplates, ({ open, close }) => `${open} ${close}`).map((template) => ({
-    ...getOpeningRange(template),
-    color: 'accent',
-  }));
+  return uniqBy(dayTemplates, getHoursKey).flatMap((template) =>
+    getSlotPlan(template).startMinutes.map((startMinute) => ({
+      startMinute,
+      endMinute: startMinute + template.lengthMin,
+      color: 'accent',
+    })),
+  );
 }
 
-/** When at least one court is open, on each weekday. */
+/** The slots of all courts, drawn over each other, on each weekday. */
 export function WeekCard({ templates }: { templates: SlotTemplate[] }): ReactNode {
   const rows = WEEKDAYS.map((weekday) => ({
     label: formatWeekday(weekday),
-    segments: listOpenSegments(templates, weekday),
+    segments: listSlotSegments(templates, weekday),
   }));
   const openDayCount = rows.filter(({ segments }) => segments.length > 0).length;
 

@@ -22,12 +22,12 @@ const ICONS = {
 
 const RELEASE_LABELS: Record<ClubBooking['kind'], string> = { player: 'Cancel', block: 'Unblock' };
 
-type BookingCardProps = { booking: ClubBooking; onRelease: () => void };
+type ClubBookingCardProps = { booking: ClubBooking; onRelease: () => void };
 
-export function BookingCard({ booking, onRelease }: BookingCardProps): ReactNode {
+export function ClubBookingCard({ booking, onRelease }: ClubBookingCardProps): ReactNode {
   const now = useCurrentMinute();
   const { formatClockTime } = useTimeFormat();
-  const title = `${formatSlotTimes(booking, formatClockTime)} · ${booking.courtName}`;
+  const timesText = formatSlotTimes(booking, formatClockTime);
   const releaseLabel = RELEASE_LABELS[booking.kind];
   const isCancelled = booking.status === 'cancelled';
 
@@ -36,9 +36,12 @@ export function BookingCard({ booking, onRelease }: BookingCardProps): ReactNode
       <Row gap={GUTTER}>
         <IconCircle {...ICONS[isCancelled ? 'cancelled' : booking.kind]} />
         <Column fill gap={0}>
-          <AppText variant="bodyStrong" color={isCancelled ? 'secondaryText' : 'text'}>
-            {title}
-          </AppText>
+          <Row wrap style={styles.title}>
+            <AppText variant="bodyStrong" style={isCancelled && styles.cancelledTimes}>
+              {timesText}
+            </AppText>
+            <AppText>{booking.courtName}</AppText>
+          </Row>
           <AppText variant="caption" color="secondaryText" selectable>
             {formatBookingHolder(booking)}
           </AppText>
@@ -52,7 +55,7 @@ export function BookingCard({ booking, onRelease }: BookingCardProps): ReactNode
           <Button
             variant="link"
             label={releaseLabel}
-            accessibilityLabel={`${releaseLabel} ${title}`}
+            accessibilityLabel={`${releaseLabel} ${booking.courtName}, ${timesText}`}
             onPress={onRelease}
           />
         )}
@@ -63,4 +66,6 @@ export function BookingCard({ booking, onRelease }: BookingCardProps): ReactNode
 
 const styles = StyleSheet.create({
   card: { padding: GUTTER },
+  title: { rowGap: 0 },
+  cancelledTimes: { textDecorationLine: 'line-through' },
 });

@@ -7,9 +7,9 @@ import { RowGroup } from '../../../../components/RowGroup';
 import { formatSlotTimes } from '../../../../format/bookingLabels';
 import { useTimeFormat } from '../../../../hooks/useTimeFormat';
 
-type SlotSummaryProps = { slot: SlotTimes & { courtName: string }; subtitle: string };
+type SlotRowProps = { slot: SlotTimes & { courtName: string }; subtitle: string };
 
-export function SlotSummary({ slot, subtitle }: SlotSummaryProps): ReactNode {
+export function SlotRow({ slot, subtitle }: SlotRowProps): ReactNode {
   const { formatClockTime } = useTimeFormat();
 
   return (
