@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant, range } from 'es-toolkit';
 
 import {
   addLocalDays,
@@ -17,8 +17,8 @@ const SEED = 1;
 /** Wednesday, as `Date.getDay` counts. */
 const LESSON_WEEKDAY = 3;
 const RECOVERY_PROBABILITY = 0.3;
-/** The days before today that always have a session. Today is left open. */
-const CURRENT_STREAK_DAY_COUNT = 4;
+/** Days that always have a session: a current streak with today still open, and a longer one. */
+const STREAK_DAY_OFFSETS = [...range(-4, 0), ...range(-37, -28)];
 const MATCHES_PER_ENTRY = 5;
 
 /** `matches` must be oldest first. */
@@ -41,7 +41,7 @@ export function createProgressRecords(
 function createSessions(matches: CompletedMatch[], today: LocalDate): RecordLists['session'] {
   const random = createRandom(SEED);
   const playedDates = new Set(matches.map((match) => match.playedDate));
-  const streakStart = addLocalDays(today, -CURRENT_STREAK_DAY_COUNT);
+  const streakDates = STREAK_DAY_OFFSETS.map((dayOffset) => addLocalDays(today, dayOffset));
   const sessions: RecordLists['session'] = [];
 
   for (let date = matches[0]?.playedDate ?? today; date < today; date = addLocalDays(date, 1)) {
@@ -49,7 +49,7 @@ function createSessions(matches: CompletedMatch[], today: LocalDate): RecordList
     const isAfterMatch = playedDates.has(addLocalDays(date, -1));
     if (parseLocalDate(date).getDay() === LESSON_WEEKDAY) {
       sessions.push(createLoggedSession('training', date));
-    } else if (date >= streakStart || (isAfterMatch && random() < RECOVERY_PROBABILITY)) {
+    } else if (streakDates.includes(date) || (isAfterMatch && random() < RECOVERY_PROBABILITY)) {
       sessions.push(createLoggedSession(isAfterMatch ? 'recovery' : 'training', date));
     }
   }

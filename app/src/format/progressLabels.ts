@@ -35,7 +35,7 @@ export function formatStreak(dayCount: number): string {
 
 export function formatStreakState({ dayCount, isTodayActive }: Streak): string {
   if (isTodayActive) return 'Today counts towards your streak.';
-  if (dayCount > 0) return 'Today is still open. Play or log a session to keep your streak.';
+  if (dayCount > 0) return 'Today is still open. Any session keeps your streak.';
   return 'Play or log a session today to start a streak.';
 }
 

@@ -13,7 +13,7 @@ import type { Colors } from '../../theme/colors';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 
-const DAY_SIZE = 34;
+const DAY_SIZE = 32;
 
 export function WeekStrip({ weekDays }: { weekDays: WeekDay[] }): ReactNode {
   const styles = useThemedStyles(createStyles);

@@ -33,6 +33,11 @@ export function JournalEditorScreen({ route }: TabScreenProps<'JournalEditor'>):
       }
       footer={<Button label="Save Entry" onPress={saveEntry} />}
     >
+      <Controller
+        control={control}
+        name="matchId"
+        render={({ field }) => <MatchLinkField matchId={field.value} onChange={field.onChange} />}
+      />
       <FormTextField
         control={control}
         name="title"
@@ -62,11 +67,6 @@ export function JournalEditorScreen({ route }: TabScreenProps<'JournalEditor'>):
         multiline
       />
       <TagsField control={control} />
-      <Controller
-        control={control}
-        name="matchId"
-        render={({ field }) => <MatchLinkField matchId={field.value} onChange={field.onChange} />}
-      />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { memoize } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,10 +8,8 @@ import { ResultBadge } from '../../../components/match/ResultBadge';
 import { VirtualList } from '../../../components/ScrollArea';
 import { SelectionRow } from '../../../components/SelectionRow';
 import { Sheet } from '../../../components/Sheet';
-import { createSearchIndex, searchItems, type SearchIndex } from '../../../domain/journal/search';
+import { createMatchIndex, searchItems } from '../../../domain/journal/search';
 import type { CompletedMatch } from '../../../domain/matches/types';
-import { getMonthStart } from '../../../domain/progress/monthGrid';
-import type { PlayerHistory } from '../../../domain/statistics/playerHistory';
 import { formatRelativeDay } from '../../../format/dates';
 import { formatMatchOutcome } from '../../../format/journalLabels';
 import { formatMonth } from '../../../format/progressLabels';
@@ -35,7 +32,7 @@ export function MatchPickerSheet({
   onClose,
 }: MatchPickerSheetProps): ReactNode {
   const history = usePlayerHistory();
-  const index = useMemo(() => createMatchIndex(history), [history]);
+  const index = useMemo(() => createMatchIndex(history, formatMonth), [history]);
   const [query, setQuery] = useState('');
 
   if (history.matches.length === 0) {
@@ -77,15 +74,6 @@ export function MatchPickerSheet({
       />
     </Sheet>
   );
-}
-
-/** Indexes the matches, newest first, by their players' names and their month. */
-function createMatchIndex({ matches, matesById }: PlayerHistory): SearchIndex<CompletedMatch> {
-  const getMonthLabel = memoize(formatMonth);
-  return createSearchIndex([...matches].reverse(), ({ partnerId, opponentIds, playedDate }) => {
-    const names = [partnerId, ...opponentIds].map((id) => id && matesById.get(id)?.name);
-    return [...names, getMonthLabel(getMonthStart(playedDate))].join(' ');
-  });
 }
 
 type MatchOptionProps = { match: CompletedMatch; isSelected: boolean; onPress: () => void };

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 
-import { getEntryText, sortNewestFirst } from '../../../domain/journal/entries';
-import { createSearchIndex, searchItems } from '../../../domain/journal/search';
+import { createEntryIndex, searchItems } from '../../../domain/journal/search';
 import { includesTag, listUsedTags } from '../../../domain/journal/tags';
 import type { JournalEntry } from '../../../domain/journal/types';
+import { usePlayerHistory } from '../../../hooks/usePlayerHistory';
 
 export type EntryFilter = {
   query: string;
@@ -17,10 +17,11 @@ export type EntryFilter = {
 };
 
 export function useEntryFilter(entries: readonly JournalEntry[]): EntryFilter {
+  const history = usePlayerHistory();
   const [query, setQuery] = useState('');
   const [pressedTag, setPressedTag] = useState<string | null>(null);
   const tags = useMemo(() => listUsedTags(entries), [entries]);
-  const index = useMemo(() => createSearchIndex(sortNewestFirst(entries), getEntryText), [entries]);
+  const index = useMemo(() => createEntryIndex(entries, history), [entries, history]);
   // The pressed tag stops existing when its last entry is edited or deleted.
   const selectedTag = tags.find((tag) => tag === pressedTag) ?? null;
 

@@ -11,7 +11,7 @@ import type { BadgeStatus } from '../../../domain/progress/badges';
 import { BADGE_LABELS, formatBadgeProgress } from '../../../format/badgeLabels';
 import { formatShortDate } from '../../../format/dates';
 import { useToday } from '../../../hooks/useClock';
-import { GUTTER, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 import { BadgeSheet } from './BadgeSheet';
 
 export function BadgeGrid({ badges }: { badges: BadgeStatus[] }): ReactNode {
@@ -21,7 +21,7 @@ export function BadgeGrid({ badges }: { badges: BadgeStatus[] }): ReactNode {
   return (
     <>
       <SectionHeading title={`Badges · ${earnedBadges.length} of ${badges.length}`} />
-      <Row wrap gap={0} align="flex-start" style={styles.grid}>
+      <Row wrap gap={0} align="flex-start" justify="space-evenly" style={styles.grid}>
         {[...earnedBadges, ...lockedBadges].map((badge) => (
           <BadgeTile key={badge.code} badge={badge} onPress={() => setSelectedBadge(badge)} />
         ))}
@@ -61,7 +61,8 @@ function BadgeTile({ badge, onPress }: { badge: BadgeStatus; onPress: () => void
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: GUTTER, marginHorizontal: -spacing.sm },
-  tile: { width: '25%', alignItems: 'center' },
+  grid: { margin: -spacing.sm },
+  // Four tiles a row, or three where the names would touch.
+  tile: { width: '25%', minWidth: 88, alignItems: 'center', paddingVertical: spacing.sm },
   name: { marginTop: spacing.xs },
 });
