@@ -2,7 +2,7 @@ import type { Booking } from '@tanteo/contract';
 import { unionBy } from 'es-toolkit';
 
 import { SINGLETON_ID } from '../storage/collections';
-import { useAccount } from './account';
+import { isSignedInAs, useAccount } from './account';
 import type { Stores } from './loadStores';
 import { useRecord } from './StoresContext';
 
@@ -35,7 +35,7 @@ export function unlinkBookings(stores: Stores, bookings: readonly Booking[]): vo
 
 /** Replaces the cache. A response that arrives after `accountId` has signed out is dropped. */
 export function saveBookings(stores: Stores, accountId: string, bookings: Booking[]): void {
-  if (stores.accountCache.getById(SINGLETON_ID)?.account.id !== accountId) return;
+  if (!isSignedInAs(stores, accountId)) return;
 
   const cancelledBookings = bookings.filter(({ status }) => status === 'cancelled');
   unlinkBookings(stores, cancelledBookings);

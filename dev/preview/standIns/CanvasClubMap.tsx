@@ -13,11 +13,16 @@ import { StyleSheet, View } from 'react-native';
 const FRAMED_PIN_COUNT = 5;
 const GRID_SPACING = 32;
 const PIN_SIZE = 32;
-const FRAME_PADDING = 28;
+const FRAME_PADDING = 24;
 const MIN_SPAN_DEGREES = 0.01;
+const NEARBY_DEGREES = 0.5;
 
 type Size = { width: number; height: number };
 type Offset = { left: number; top: number };
+
+function isNearby(origin: Position, { lat, lon }: Position): boolean {
+  return Math.hypot(lat - origin.lat, lon - origin.lon) < NEARBY_DEGREES;
+}
 
 function getRange(values: number[]): { center: number; span: number } {
   const [min, max] = [Math.min(...values), Math.max(...values)];
@@ -52,11 +57,11 @@ export function CanvasClubMap({
 }: ClubMapProps): ReactNode {
   const styles = useThemedStyles(createStyles);
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+  const selectedPin = pins.find(({ id }) => id === selectedPinId);
   const framedPins = pins.filter(
-    ({ id }, index) => index < FRAMED_PIN_COUNT || id === selectedPinId,
+    (pin, index) => pin === selectedPin || (index < FRAMED_PIN_COUNT && isNearby(origin, pin)),
   );
   const projectPosition = createProjection([origin, ...framedPins], size);
-  const selectedPin = pins.find(({ id }) => id === selectedPinId);
 
   return (
     <View style={styles.canvas} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatCourtType, formatSlotLengths } from '../../format/bookingLabels';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useServices } from '../../services/ServicesContext';
 import type { Colors } from '../../theme/colors';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { MIN_TARGET_SIZE, radius } from '../../theme/tokens';
@@ -26,6 +27,7 @@ type CourtSlotsCardProps = {
 export function CourtSlotsCard({ court, slots, onSelectSlot }: CourtSlotsCardProps): ReactNode {
   const styles = useThemedStyles(createStyles);
   const { formatClockTime } = useTimeFormat();
+  const { uses24HourClock } = useServices().system.getRegionalSettings();
   const courtSlots = slots.filter(({ courtId }) => courtId === court.id);
   const hasSlots = courtSlots.length > 0;
 
@@ -34,7 +36,7 @@ export function CourtSlotsCard({ court, slots, onSelectSlot }: CourtSlotsCardPro
     const startTime = formatClockTime(slot.localStartTime);
 
     return (
-      <View key={slot.start} style={styles.cell}>
+      <View key={slot.start} style={[styles.cell, !uses24HourClock && styles.wideCell]}>
         <Touchable
           aria-label={`${court.name}, ${startTime}, ${slot.status}`}
           disabled={!isFree}
@@ -80,6 +82,7 @@ const createStyles = (colors: Colors) =>
     courtType: { maxWidth: '60%' },
     grid: { margin: -CELL_PADDING },
     cell: { width: '25%', padding: CELL_PADDING },
+    wideCell: { width: '33.33%' },
     slot: { justifyContent: 'center', minHeight: MIN_TARGET_SIZE, borderRadius: radius.sm },
     freeSlot: { borderWidth: 1, borderColor: colors.accent, backgroundColor: colors.accentTint },
     disabledSlot: { opacity: 1, backgroundColor: colors.raisedSurface },

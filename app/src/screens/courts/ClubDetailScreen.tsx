@@ -13,6 +13,7 @@ import type { TabScreenProps } from '../../navigation/types';
 import { useClubCache } from '../../stores/clubs';
 import { ClubSummary } from './club/ClubSummary';
 import { DaySlots } from './club/DaySlots';
+import { FacilityList } from './club/FacilityList';
 import { LoadFailure } from './LoadFailure';
 
 export function ClubDetailScreen({ route }: TabScreenProps<'ClubDetail'>): ReactNode {
@@ -55,8 +56,8 @@ export function ClubDetailScreen({ route }: TabScreenProps<'ClubDetail'>): React
             title={club.city}
             subtitle={formatCourtCounts(club)}
             distanceKm={savedClub?.distanceKm}
-            facilities={club.facilities}
           />
+          <FacilityList facilities={club.facilities} />
         </Card>
       )}
       {renderSchedule()}

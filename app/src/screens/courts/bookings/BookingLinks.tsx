@@ -24,7 +24,7 @@ export function BookingLinks({ bookingId }: { bookingId: string }): ReactNode {
         <ListRow
           icon="tennisball-outline"
           title="Create Match"
-          subtitle="Add your partner and opponents"
+          subtitle="Add who is playing"
           onPress={() => navigation.navigate('MatchEditor', { bookingId })}
         />
       )}

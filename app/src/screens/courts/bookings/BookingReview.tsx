@@ -31,18 +31,18 @@ export function BookingReview({ slot }: { slot: CourtSlot }): ReactNode {
         />
       )}
       <RowGroup>
-        <ListRow icon="wallet-outline" title="Nothing to pay now" subtitle="payment at club" />
+        <ListRow icon="wallet-outline" title="Court fee" value="payment at club" />
         {isCancellable && (
           <ListRow
             icon="time-outline"
-            title="You can cancel"
-            subtitle={`up to ${CANCELLATION_LIMIT_HOURS} h before the start`}
+            title="Cancellation"
+            subtitle={`Up to ${CANCELLATION_LIMIT_HOURS} h before the start`}
           />
         )}
         <ListRow
           icon="mail-outline"
           title="The club sees your email"
-          subtitle={account?.email ?? 'the one that you sign in with'}
+          subtitle={account?.email ?? 'The one you sign in with'}
         />
       </RowGroup>
     </Screen>

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { RowGroup } from '../../../components/RowGroup';
+import { MAX_COMPARED_CLUB_COUNT } from '../../../domain/booking/clubSearch';
 import { FACILITY_LABELS } from '../../../format/bookingLabels';
 import { useDistanceFormat } from '../../../hooks/useDistanceFormat';
 import { GUTTER, spacing } from '../../../theme/tokens';
@@ -65,10 +66,11 @@ export function ComparisonTable({ clubs }: { clubs: NearbyClub[] }): ReactNode {
         {clubs.map(({ id, name }) => (
           <Column key={id} fill>
             <AppText
-              variant="captionStrong"
+              variant={clubs.length === MAX_COMPARED_CLUB_COUNT ? 'footnote' : 'caption'}
               align="center"
               numberOfLines={4}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.clubName}
             >
               {name}
             </AppText>
@@ -116,5 +118,6 @@ function TableCell({ label, text, icon, isBest }: Cell & { label: string }): Rea
 
 const styles = StyleSheet.create({
   row: { marginRight: -spacing.sm, paddingVertical: GUTTER },
+  clubName: { fontWeight: '700' },
   label: { width: '21%' },
 });

@@ -14,6 +14,7 @@ import type { Colors } from '../../../theme/colors';
 import { useThemedStyles } from '../../../theme/ThemeContext';
 import { GUTTER, MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
 import { ClubSummary } from '../club/ClubSummary';
+import { FacilityList } from '../club/FacilityList';
 
 type ClubCardProps = {
   club: NearbyClub;
@@ -38,13 +39,13 @@ export const ClubCard = memo(function ClubCard({
 
   return (
     <Card style={[styles.card, isHighlighted && styles.highlightedCard]}>
-      <Touchable onPress={openClub}>
+      <Touchable onPress={openClub} style={styles.details}>
         <ClubSummary
           title={club.name}
           subtitle={`${club.city} · ${formatCourtCounts(club)}`}
           distanceKm={club.distanceKm}
-          facilities={club.facilities}
         />
+        <FacilityList facilities={club.facilities} isCompact />
       </Touchable>
       <Row justify="space-between">
         <Touchable
@@ -79,6 +80,7 @@ const createStyles = (colors: Colors) =>
   StyleSheet.create({
     card: { gap: spacing.sm, paddingBottom: GUTTER },
     highlightedCard: { borderColor: colors.accent },
+    details: { gap: spacing.sm },
     checkbox: {
       flexDirection: 'row',
       alignItems: 'center',
