@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { getVisibleText, openApp, openTab, pressButton, test } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { saveNewMatch, scorePoints } from '../support/matches';
 
 async function openJournal(page: Page) {
   await openTab(page, 'Profile');
@@ -72,4 +73,15 @@ test('the first journal entry and its badge', async ({ page }) => {
   await pressButton(page, 'Save Entry');
   await expect(getVisibleText(page, 'Badge Unlocked')).toBeVisible();
   await captureScreen(page, 'badge-unlocked', 1);
+});
+
+test('the two badges of a first win', async ({ page }) => {
+  await openApp(page, { scenario: 'newPlayer' });
+  await pressButton(page, 'New Match');
+  await saveNewMatch(page, { opponents: ['Ana', 'Pablo'] });
+  await pressButton(page, 'Start Scoring');
+  await scorePoints(page, 'u'.repeat(48));
+  await pressButton(page, 'Close Live Score');
+  await expect(getVisibleText(page, 'Badges Unlocked')).toBeVisible();
+  await captureScreen(page, 'badges-unlocked', 1);
 });

@@ -1,14 +1,9 @@
-import { buildCompletedMatch, buildLiveMatch } from '../../test/builders/matches';
-import { buildGamePoints, buildLog } from '../../test/builders/scoring';
+import { buildCompletedMatch } from '../../test/builders/matches';
+import { buildMatchPointRecords } from '../../test/builders/progress';
 import { createSeededStorage } from '../../test/fakes/memoryStorage';
 import { createLoggedSession } from '../domain/progress/sessions';
 import { startAwardingBadges } from './badges';
 import { loadStores } from './loadStores';
-
-const MATCH_POINT_RECORDS = {
-  match: [buildLiveMatch({ id: 'match-1' })],
-  matchLog: [{ id: 'match-1', ...buildLog(`${buildGamePoints('u'.repeat(11))} uuu`) }],
-};
 
 async function loadAwardingStores(records = {}) {
   const clock = { getNow: () => new Date('2027-01-07T20:00:00Z') };
@@ -53,7 +48,7 @@ test('does not award a badge a second time', async () => {
 });
 
 test('leaves out a won match that is still open when another record changes', async () => {
-  const stores = await loadAwardingStores(MATCH_POINT_RECORDS);
+  const stores = await loadAwardingStores(buildMatchPointRecords());
   stores.liveMatch.scorePoint('us');
 
   stores.session.save(createLoggedSession('training', '2026-12-01'));
@@ -62,7 +57,7 @@ test('leaves out a won match that is still open when another record changes', as
 });
 
 test('awards a won match when it is closed', async () => {
-  const stores = await loadAwardingStores(MATCH_POINT_RECORDS);
+  const stores = await loadAwardingStores(buildMatchPointRecords());
   stores.liveMatch.scorePoint('us');
 
   stores.liveMatch.close();
@@ -71,7 +66,7 @@ test('awards a won match when it is closed', async () => {
 });
 
 test('awards nothing for an abandoned match', async () => {
-  const stores = await loadAwardingStores(MATCH_POINT_RECORDS);
+  const stores = await loadAwardingStores(buildMatchPointRecords());
 
   stores.liveMatch.discard();
 
@@ -79,7 +74,7 @@ test('awards nothing for an abandoned match', async () => {
 });
 
 test.each(['them', 'us'])('does not read the history on a match point won by %s', async (team) => {
-  const stores = await loadAwardingStores(MATCH_POINT_RECORDS);
+  const stores = await loadAwardingStores(buildMatchPointRecords());
   const getAllMatches = jest.spyOn(stores.match, 'getAll');
 
   stores.liveMatch.scorePoint(team);
