@@ -79,6 +79,22 @@ test('stats with long names', async ({ page }) => {
   await captureScreen(page, 'stats-long-mate-detail', 1);
 });
 
+test('stats charts with missing values', async ({ page }) => {
+  await openStats(page, { scenario: 'season', matches: '2' });
+  await pressByRole(page, 'tab', 'Shots');
+  await captureScreen(page, 'stats-sparse-shots', 3);
+  await pressButton(page, /^Volley:/);
+  await captureScreen(page, 'stats-sparse-shot-detail', 2);
+
+  await openStats(page, { scenario: 'season' });
+  await pressButton(page, 'Filter');
+  await pressByRole(page, 'radio', 'Irene');
+  await pressButton(page, /^Show \d+ Matches/);
+  await pressByRole(page, 'radio', 'Accuracy');
+  await pressByRole(page, 'radio', 'Week');
+  await captureScreen(page, 'stats-sparse-trend', 1);
+});
+
 for (const [name, parameters] of Object.entries(HISTORIES)) {
   test(`stats with the history ${name}`, async ({ page }) => {
     await openStats(page, parameters);

@@ -11,7 +11,12 @@ const CASE_NOUNS = {
   point: ['point', 'points'],
   livePoint: ['point scored live', 'points scored live'],
   shot: ['shot', 'shots'],
-  taggedShot: ['tagged shot', 'tagged shots'],
+} as const;
+
+/** A shot in play does not count towards accuracy, so a requirement names the outcomes that do. */
+const REQUIREMENT_NOUNS = {
+  ...CASE_NOUNS,
+  shot: ['winner or error', 'winners or errors'],
 } as const;
 
 /** What a rate counts. */
@@ -50,7 +55,7 @@ export function formatOutcomes(counts: { winnerCount: number; errorCount: number
 
 /** `Needs 5 matches`, or `Needs 2 more matches` once there is a case. */
 export function formatRequirement({ totalCount, missingCount }: Rate, unit: CaseUnit): string {
-  const [singular, plural] = CASE_NOUNS[unit];
+  const [singular, plural] = REQUIREMENT_NOUNS[unit];
   const prefix = totalCount > 0 ? 'more ' : '';
   return `Needs ${formatQuantity(missingCount, prefix + singular, prefix + plural)}`;
 }

@@ -6,8 +6,10 @@ import type { Colors } from '../../theme/colors';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { radius } from '../../theme/tokens';
 import { Touchable } from '../Touchable';
-import { AXIS_LABEL_WIDTH, CHART_HEIGHT, type ChartAxis } from './chartAxis';
+import { AXIS_LABEL_WIDTH, CHART_HEIGHT, PLOT_MARGIN, type ChartAxis } from './chartAxis';
 import { ColumnLabels } from './ColumnLabels';
+
+const CURSOR_BASE_HEIGHT = 3;
 
 export type ChartColumn = {
   /** Up to about eight characters. Only a few labels are drawn. */
@@ -54,7 +56,12 @@ export function ChartFrame({
               onPress={() => selection.onSelect(index)}
               style={styles.target}
             >
-              {index === selection.index && <View style={styles.highlight} />}
+              {index === selection.index && (
+                <>
+                  <View style={styles.cursorLine} />
+                  <View style={styles.cursorBase} />
+                </>
+              )}
             </Touchable>
           ))}
         </View>
@@ -78,11 +85,17 @@ const createStyles = (colors: Colors) =>
       flexDirection: 'row',
     },
     target: { flex: 1, alignItems: 'center' },
-    highlight: {
+    cursorLine: {
       flex: 1,
-      width: '100%',
-      maxWidth: 44,
-      borderRadius: radius.sm,
-      backgroundColor: colors.raisedSurface,
+      width: 1,
+      marginTop: PLOT_MARGIN,
+      marginBottom: PLOT_MARGIN - CURSOR_BASE_HEIGHT,
+      backgroundColor: colors.fieldBorder,
+    },
+    cursorBase: {
+      width: 12,
+      height: CURSOR_BASE_HEIGHT,
+      borderRadius: radius.full,
+      backgroundColor: colors.text,
     },
   });

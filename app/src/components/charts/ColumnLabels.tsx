@@ -6,7 +6,7 @@ import { AXIS_LABEL_WIDTH } from './chartAxis';
 
 const LABEL_WIDTH = 64;
 /** How far the box of the last label may extend into the card's padding. */
-const MAX_OVERHANG = 14;
+const MAX_OVERHANG = 18;
 
 type ColumnLabelsProps = { labels: readonly string[]; width: number };
 

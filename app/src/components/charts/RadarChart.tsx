@@ -8,11 +8,11 @@ import { textVariants } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { createRadarShape, getAxisPoint, type RadarShape } from './radarGeometry';
 
-const HEIGHT = 230;
-const CENTER_Y = 120;
-const MAX_RADIUS = 96;
+const MAX_RADIUS = 104;
 const LABEL_WIDTH = 76;
+const LABEL_HEIGHT = textVariants.caption.lineHeight;
 const LABEL_OFFSET = 13;
+const TOP_MARGIN = LABEL_OFFSET + LABEL_HEIGHT / 2;
 /** The width that the labels need on each side of the grid. */
 const LABEL_MARGIN = 56;
 const GRID_RATIOS = [0.25, 0.5, 0.75, 1];
@@ -24,23 +24,39 @@ type RadarChartProps = { axes: readonly RadarAxis[]; summary: string };
 
 export function RadarChart({ axes, summary }: RadarChartProps): ReactNode {
   const { width, onLayout } = useMeasuredWidth();
-  const radius = Math.min(MAX_RADIUS, width / 2 - LABEL_MARGIN);
+  const radius = width === 0 ? MAX_RADIUS : Math.min(MAX_RADIUS, width / 2 - LABEL_MARGIN);
+  const layout = {
+    width,
+    radius,
+    height: 2 * radius + TOP_MARGIN + LABEL_OFFSET,
+    centerY: radius + TOP_MARGIN,
+  };
 
   return (
-    <View accessible role="img" aria-label={summary} onLayout={onLayout} style={styles.chart}>
-      {radius > 0 && (
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      onLayout={onLayout}
+      style={{ height: layout.height }}
+    >
+      {width > 0 && (
         <>
-          <RadarPlot axes={axes} width={width} radius={radius} />
-          <RadarLabels axes={axes} width={width} radius={radius} />
+          <RadarPlot axes={axes} layout={layout} />
+          <RadarLabels axes={axes} layout={layout} />
         </>
       )}
     </View>
   );
 }
 
-type RadarLayerProps = { axes: readonly RadarAxis[]; width: number; radius: number };
+type RadarLayerProps = {
+  axes: readonly RadarAxis[];
+  layout: { width: number; height: number; radius: number; centerY: number };
+};
 
-function RadarPlot({ axes, width, radius }: RadarLayerProps): ReactNode {
+function RadarPlot({ axes, layout }: RadarLayerProps): ReactNode {
+  const { width, height, radius, centerY } = layout;
   const { colors } = useTheme();
   const createShape = (getRatio: (axis: RadarAxis) => number | null): RadarShape =>
     createRadarShape(axes.map(getRatio), radius);
@@ -48,7 +64,7 @@ function RadarPlot({ axes, width, radius }: RadarLayerProps): ReactNode {
   const previous = createShape((axis) => axis.previousRatio);
 
   return (
-    <Svg width={width} height={HEIGHT} viewBox={`${-width / 2} ${-CENTER_Y} ${width} ${HEIGHT}`}>
+    <Svg width={width} height={height} viewBox={`${-width / 2} ${-centerY} ${width} ${height}`}>
       {GRID_RATIOS.map((ratio) => (
         <Path key={ratio} d={createShape(() => ratio).outlinePath} stroke={colors.border} />
       ))}
@@ -73,14 +89,16 @@ function RadarPlot({ axes, width, radius }: RadarLayerProps): ReactNode {
   );
 }
 
-function RadarLabels({ axes, width, radius }: RadarLayerProps): ReactNode {
+function RadarLabels({ axes, layout }: RadarLayerProps): ReactNode {
+  const { width, radius, centerY } = layout;
+
   return axes.map(({ label, ratio }, index) => {
     // Labels are wider than tall, so their centres lie on an ellipse.
     const { x } = getAxisPoint(index, axes.length, radius + LABEL_WIDTH / 2 - 4);
     const { y } = getAxisPoint(index, axes.length, radius + LABEL_OFFSET);
     const position = {
       left: width / 2 + x - LABEL_WIDTH / 2,
-      top: CENTER_Y + y - textVariants.caption.lineHeight / 2,
+      top: centerY + y - LABEL_HEIGHT / 2,
     };
     return (
       <AppText
@@ -98,6 +116,5 @@ function RadarLabels({ axes, width, radius }: RadarLayerProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chart: { height: HEIGHT },
   label: { position: 'absolute', width: LABEL_WIDTH },
 });

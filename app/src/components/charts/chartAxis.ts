@@ -7,7 +7,7 @@ import { textVariants } from '../../theme/tokens';
 export const AXIS_LABEL_WIDTH = 30;
 const PLOT_HEIGHT = 112;
 /** Room for a dot or a label at the top of the axis. */
-const PLOT_MARGIN = 8;
+export const PLOT_MARGIN = 8;
 export const CHART_HEIGHT = PLOT_HEIGHT + 2 * PLOT_MARGIN;
 
 /** `max - min` must be a whole multiple of `step`. */

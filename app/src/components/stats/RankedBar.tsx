@@ -14,8 +14,10 @@ export function RankedBar({ label, detail, ratio }: RankedBarProps): ReactNode {
   return (
     <Row>
       <Column fill gap={spacing.xs}>
-        <Row wrap justify="space-between" style={styles.labels}>
-          <AppText variant="bodyStrong">{label}</AppText>
+        <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {label}
+          </AppText>
           <AppText variant="caption" color="secondaryText">
             {detail}
           </AppText>
@@ -30,6 +32,5 @@ export function RankedBar({ label, detail, ratio }: RankedBarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  labels: { rowGap: 0 },
   percent: { minWidth: 42 },
 });

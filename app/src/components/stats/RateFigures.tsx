@@ -3,7 +3,13 @@ import { View } from 'react-native';
 
 import type { Rate } from '../../domain/statistics/winCount';
 import { formatPercent } from '../../format/numbers';
-import { describeRate, formatRateLabel, type CaseUnit } from '../../format/statsLabels';
+import {
+  describeRate,
+  formatRateLabel,
+  formatRequirement,
+  formatWinCount,
+  type CaseUnit,
+} from '../../format/statsLabels';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Column, Row } from '../Layout';
@@ -46,9 +52,7 @@ export function RateColumn({ label, rate, unit }: RateProps): ReactNode {
         {formatPercent(rate.ratio)}
       </AppText>
       <ProgressBar ratio={rate.ratio} />
-      <AppText variant="caption" color="secondaryText">
-        {describeRate(rate, unit)}
-      </AppText>
+      <RateCounts rate={rate} unit={unit} align="left" />
     </Column>
   );
 }
@@ -66,9 +70,7 @@ export function RateRing({ label, rate, unit }: RateProps): ReactNode {
         <AppText variant="bodyStrong" align="center">
           {label}
         </AppText>
-        <AppText variant="caption" color="secondaryText" align="center">
-          {describeRate(rate, unit)}
-        </AppText>
+        <RateCounts rate={rate} unit={unit} align="center" />
       </Column>
     </Column>
   );
@@ -81,5 +83,24 @@ export function RatesBySet({ rates, unit }: { rates: Rate[]; unit: CaseUnit }): 
         <RateColumn key={index} label={`Set ${index + 1}`} rate={rate} unit={unit} />
       ))}
     </RateComparison>
+  );
+}
+
+type RateCountsProps = Omit<RateProps, 'label'> & { align: 'left' | 'center' };
+
+function RateCounts({ rate, unit, align }: RateCountsProps): ReactNode {
+  return (
+    <View>
+      {rate.totalCount > 0 && (
+        <AppText variant="caption" color="secondaryText" align={align}>
+          {formatWinCount(rate)}
+        </AppText>
+      )}
+      {rate.ratio === null && (
+        <AppText variant="footnote" color="secondaryText" align={align}>
+          {formatRequirement(rate, unit)}
+        </AppText>
+      )}
+    </View>
   );
 }

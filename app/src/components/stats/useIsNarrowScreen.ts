@@ -2,6 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 375;
 
+/** True on a small phone, and on any phone whose large text leaves as little room. */
 export function useIsNarrowScreen(): boolean {
-  return useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.max(1, fontScale) < MIN_REGULAR_WIDTH;
 }

@@ -2,6 +2,8 @@ import { useMemo, type ReactNode } from 'react';
 
 import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
+import { Card } from '../../../components/Card';
+import { CardHeader } from '../../../components/CardHeader';
 import { EmptyState } from '../../../components/EmptyState';
 import { Column } from '../../../components/Layout';
 import { MatchCard } from '../../../components/match/MatchCard';
@@ -34,17 +36,21 @@ export function MateDetailScreen({ navigation, route }: TabScreenProps<'MateDeta
     <Column gap={GUTTER}>
       <MateIdentity mateId={mateId} />
       <FilterSummary filter={filter} />
-      <ResultsCard
-        title="Together"
-        explanation="Your results in the matches that you played as a pair."
-        results={asPartner}
-      />
-      <ResultsCard
-        title="Against"
-        explanation="Your results in the matches with this mate on the other side of the net."
-        results={asOpponent}
-      />
-      {matches.length > 0 && <SectionHeading title={formatCases(matches.length, 'match')} />}
+      {matches.length > 0 && (
+        <>
+          <ResultsCard
+            title="Together"
+            explanation="Your results in the matches that you played as a pair."
+            results={asPartner}
+          />
+          <ResultsCard
+            title="Against"
+            explanation="Your results in the matches with this mate on the other side of the net."
+            results={asOpponent}
+          />
+          <SectionHeading title={formatCases(matches.length, 'match')} />
+        </>
+      )}
     </Column>
   );
 
@@ -94,7 +100,17 @@ function MateIdentity({ mateId }: { mateId: string }): ReactNode {
 type ResultsCardProps = { title: string; explanation: string; results: MateResults };
 
 function ResultsCard({ results, ...texts }: ResultsCardProps): ReactNode {
-  if (results.matchCount === 0) return null;
+  if (results.matchCount === 0) {
+    return (
+      <Card>
+        <CardHeader {...texts}>
+          <AppText variant="caption" color="secondaryText">
+            No matches
+          </AppText>
+        </CardHeader>
+      </Card>
+    );
+  }
   return (
     <HeadlineCard
       {...texts}

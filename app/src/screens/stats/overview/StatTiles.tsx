@@ -47,7 +47,7 @@ export function StatTiles({ scope, stats, onOpenTab }: StatTilesProps): ReactNod
       <Row align="stretch">
         <Tile
           label="Accuracy"
-          {...describeTotal('accuracy', 'taggedShot')}
+          {...describeTotal('accuracy', 'shot')}
           onPress={() => onOpenTab('shots')}
         />
         <Tile

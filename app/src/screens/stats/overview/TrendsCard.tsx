@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ChipGroup } from '../../../components/Chip';
 import { StatCard } from '../../../components/stats/StatCard';
 import type { PeriodTotals } from '../../../domain/statistics/overviewStats';
 import type { Trend } from '../../../domain/statistics/trendBuckets';
+import { spacing } from '../../../theme/tokens';
 import type { TrendMetric } from '../trend/trendMetric';
 import { TrendPanel } from '../trend/TrendPanel';
 import type { ScopeProps } from '../useStatsScope';
@@ -46,13 +48,26 @@ export function TrendsCard({
       title="Trends"
       explanation="Your win rate, accuracy, matches and share of games won over time: tap a week or month to read it, then tap its figure to see the matches."
     >
-      <ChipGroup
-        label="Trend"
-        options={METRIC_OPTIONS}
-        value={metricName}
-        onChange={setMetricName}
-      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        alwaysBounceHorizontal={false}
+        style={styles.chips}
+        contentContainerStyle={styles.chipContent}
+      >
+        <ChipGroup
+          label="Trend"
+          options={METRIC_OPTIONS}
+          value={metricName}
+          onChange={setMetricName}
+        />
+      </ScrollView>
       <TrendPanel key={scope.period} scope={scope} trend={trend} metric={METRICS[metricName]} />
     </StatCard>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { marginHorizontal: -spacing.md, marginVertical: -spacing.xs },
+  chipContent: { paddingHorizontal: spacing.md },
+});

@@ -23,8 +23,8 @@ export function ServeCards({ stats }: { stats: PointStats }): ReactNode {
         footnote={coverage}
       >
         <RateComparison>
-          <RateColumn label="Won on serve" rate={stats.servePoints} unit="point" />
-          <RateColumn label="Won on return" rate={stats.returnPoints} unit="point" />
+          <RateColumn label="Points on serve" rate={stats.servePoints} unit="point" />
+          <RateColumn label="Points on return" rate={stats.returnPoints} unit="point" />
         </RateComparison>
         <Divider />
         <RateBar label="Service games held" rate={stats.serviceGames} unit="game" />

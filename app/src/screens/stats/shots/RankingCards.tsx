@@ -22,7 +22,7 @@ const LISTS = {
     icon: 'trending-up',
     color: 'accent',
     explanation: `Your two most accurate shots, among those with at least ${MIN_SAMPLE_SIZE} winners or errors.`,
-    emptyText: `None yet. A strength needs ${MIN_SAMPLE_SIZE} winners or errors with one shot.`,
+    emptyText: `None yet. Tag ${MIN_SAMPLE_SIZE} winners or errors with each shot.`,
   },
   weaknesses: {
     title: 'Weaknesses',
@@ -30,7 +30,7 @@ const LISTS = {
     icon: 'trending-down',
     color: 'danger',
     explanation: `Your two least accurate shots, among those that you tagged at least ${MIN_WEAKNESS_SHOT_COUNT} times.`,
-    emptyText: `None yet. A weakness needs ${MIN_WEAKNESS_SHOT_COUNT} tags of one shot.`,
+    emptyText: `None yet. Tag each shot at least ${MIN_WEAKNESS_SHOT_COUNT} times.`,
   },
 } as const;
 
@@ -38,7 +38,7 @@ type RankingCardsProps = { ranking: ShotRanking; onOpenShot: (type: ShotType) =>
 
 export function RankingCards(props: RankingCardsProps): ReactNode {
   return (
-    <Row wrap align="stretch" style={styles.cards}>
+    <Row wrap align="stretch" style={{ rowGap: GUTTER }}>
       <RankingCard listName="strengths" {...props} />
       <RankingCard listName="weaknesses" {...props} />
     </Row>
@@ -96,7 +96,6 @@ function RankingCard({
 }
 
 const styles = StyleSheet.create({
-  cards: { rowGap: GUTTER },
   card: { flexGrow: 1, flexBasis: 160, gap: 0, padding: GUTTER, paddingTop: 0 },
   title: { flex: 1 },
   infoButton: { marginHorizontal: -GUTTER },

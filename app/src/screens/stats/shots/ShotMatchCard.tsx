@@ -22,8 +22,8 @@ export function ShotMatchCard({ match, totals, today }: ShotMatchCardProps): Rea
     <RowGroup>
       <ListRow
         leading={<ResultBadge result={match.result} />}
-        title={names.them}
-        subtitle={`${formatShortDate(match.playedDate, today)} · ${formatOutcomes(totals)}`}
+        title={formatOutcomes(totals)}
+        subtitle={`${formatShortDate(match.playedDate, today)} · ${names.them}`}
         onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
       />
     </RowGroup>

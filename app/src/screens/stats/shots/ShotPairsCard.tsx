@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '../../../components/AppText';
-import { RankedBar } from '../../../components/stats/RankedBar';
+import { MetricBar } from '../../../components/MetricBar';
 import { StatCard } from '../../../components/stats/StatCard';
 import type { ShotPair } from '../../../domain/statistics/matchSummary';
 import { MIN_SAMPLE_SIZE, toRate } from '../../../domain/statistics/winCount';
+import { formatPercent } from '../../../format/numbers';
 import { SHOT_TYPE_LABELS } from '../../../format/shotLabels';
 import { formatOutcomes } from '../../../format/statsLabels';
 
@@ -13,7 +14,7 @@ const MISSING_ACCURACY_NOTE = `Accuracy needs ${MIN_SAMPLE_SIZE} points with a c
 export function ShotPairsCard({ pairs }: { pairs: ShotPair[] }): ReactNode {
   const rows = pairs.map((pair) => ({
     label: `${SHOT_TYPE_LABELS[pair.setupType]}, then ${pair.finishType}`,
-    detail: formatOutcomes(pair),
+    caption: formatOutcomes(pair),
     ratio: toRate({ wonCount: pair.winnerCount, totalCount: pair.winnerCount + pair.errorCount })
       .ratio,
   }));
@@ -25,7 +26,7 @@ export function ShotPairsCard({ pairs }: { pairs: ShotPair[] }): ReactNode {
       footnote={rows.some(({ ratio }) => ratio === null) ? MISSING_ACCURACY_NOTE : undefined}
     >
       {rows.map((row) => (
-        <RankedBar key={row.label} {...row} />
+        <MetricBar key={row.label} {...row} value={formatPercent(row.ratio)} />
       ))}
       {rows.length === 0 && (
         <AppText variant="caption" color="secondaryText">

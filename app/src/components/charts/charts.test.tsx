@@ -1,0 +1,82 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { BarChart as GiftedBarChart } from 'react-native-gifted-charts';
+import { Circle } from 'react-native-svg';
+
+import { BarChart, type Bar } from './BarChart';
+import { createCountAxis, PERCENT_AXIS } from './chartAxis';
+import { LineChart } from './LineChart';
+import { createRadarShape } from './radarGeometry';
+
+function renderChart(chart: ReactElement) {
+  render(chart);
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 310 } } });
+}
+
+function renderLine(values: (number | null)[], axis = PERCENT_AXIS) {
+  const points = values.map((value, index) => ({ label: `Week ${index + 1}`, value }));
+  renderChart(<LineChart points={points} axis={axis} summary="Trend" />);
+}
+
+describe('LineChart', () => {
+  test.each([
+    ['one point', [40], 1],
+    ['all zeros', [0, 0, 0], 3],
+    ['gaps', [null, 40, null, 60, 70, null], 3],
+    ['only gaps', [null, null], 0],
+  ])('draws a dot for each value of a series with %s', (_name, values, expectedDotCount) => {
+    renderLine(values);
+
+    expect(screen.UNSAFE_queryAllByType(Circle)).toHaveLength(expectedDotCount);
+    expect(JSON.stringify(screen.toJSON())).not.toContain('NaN');
+  });
+
+  test('labels an axis that does not start at zero', () => {
+    renderLine([3.5], { min: 1, max: 7, step: 2 });
+
+    expect(screen.getAllByText(/^\d$/).map((label) => label.props.children)).toEqual([
+      '7',
+      '5',
+      '3',
+      '1',
+    ]);
+  });
+
+  test('thins the column labels and keeps the last', () => {
+    renderLine(Array(14).fill(50));
+
+    const labels = screen.getAllByText(/^Week/, { includeHiddenElements: true });
+    expect(labels.map((label) => label.props.children)).toEqual([
+      'Week 2',
+      'Week 6',
+      'Week 10',
+      'Week 14',
+    ]);
+  });
+});
+
+test('draws a bar of zero as a sliver and a gap as nothing', () => {
+  const bars: Bar[] = [
+    { label: 'Zero', segments: [{ value: 0, color: 'accent' }] },
+    { label: 'Gap', segments: [] },
+  ];
+
+  renderChart(<BarChart bars={bars} axis={PERCENT_AXIS} summary="Trend" />);
+
+  const { stackData } = screen.UNSAFE_getByType(GiftedBarChart).props;
+  expect(stackData.slice(-2)).toMatchObject([
+    { stacks: [{ value: 2.5 }] },
+    { stacks: [{ value: 0 }] },
+  ]);
+});
+
+test.each([
+  [[0, 0], { min: 0, max: 2, step: 1 }],
+  [[3, 13], { min: 0, max: 14, step: 7 }],
+])('gives the counts %j an axis of whole steps', (counts, expectedAxis) => {
+  expect(createCountAxis(counts)).toEqual(expectedAxis);
+});
+
+test('leaves a radar axis without a ratio out of the outline', () => {
+  expect(createRadarShape([1, 0.5, null, 0.2], 100).outlinePath).toBe('M0 -100L50 0M-20 0L0 -100');
+});
