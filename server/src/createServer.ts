@@ -11,7 +11,7 @@ import { healthRoutes } from './health/routes';
 import { ApiError } from './http/ApiError';
 import { createErrorHandler, MAX_BODY_BYTES } from './http/errorHandler';
 import { createLoggerOptions, logResponse, type LogStream } from './http/logging';
-import { registerSecurityHeaders } from './http/securityHeaders';
+import { addSecurityHeaders } from './http/securityHeaders';
 import { managerBookingRoutes } from './manager/bookingRoutes';
 import { managerClubRoutes } from './manager/clubRoutes';
 
@@ -55,10 +55,10 @@ export function createServer(options: ServerOptions): FastifyInstance {
     throw new ApiError('not_found', 'No route matches this method and path');
   });
   server.addHook('onRequest', removeEmptyBodyContentType);
+  server.addHook('onRequest', addSecurityHeaders);
   server.addHook('onResponse', logResponse);
   server.decorateRequest('account');
 
-  registerSecurityHeaders(server);
   server.register(rateLimit, {
     max: rateLimitPerMinute,
     timeWindow: '1 minute',

@@ -1,3 +1,5 @@
+import { Socket } from 'node:net';
+
 import { DrizzleQueryError, sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { noop } from 'es-toolkit';
@@ -9,7 +11,7 @@ export type Database = NodePgDatabase;
 
 // Together below the app's 10 s request timeout, so that the app receives the 503.
 const CONNECTION_TIMEOUT_MS = 5000;
-const QUERY_TIMEOUT_MS = 4000;
+const SOCKET_TIMEOUT_MS = 4500;
 
 /** Connection, invalid transaction state, authorization, missing database, resources, shutdown. */
 const OUTAGE_SQLSTATE = /^(08|25|28|3D|53|57)/;
@@ -32,14 +34,22 @@ export function isOutageError(error: unknown): boolean {
   return !(error.cause instanceof pg.DatabaseError) || OUTAGE_SQLSTATE.test(error.cause.code ?? '');
 }
 
+/** Detects an unresponsive database without the per-query cost of pg's `query_timeout`. */
+function createSocket(): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(SOCKET_TIMEOUT_MS, () => socket.destroy());
+}
+
 export function createPool(databaseUrl: string): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
-    statement_timeout: QUERY_TIMEOUT_MS,
+    stream: createSocket,
+    // Both are shorter than the socket timeout, which therefore never ends a healthy connection.
+    statement_timeout: 4000,
+    idleTimeoutMillis: 4000,
     // Releases the locks of an instance that becomes unreachable during a transaction.
-    idle_in_transaction_session_timeout: 2 * QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: 2 * SOCKET_TIMEOUT_MS,
   });
   // An unhandled 'error' event would end the process. The pool discards the broken connection,
   // and a query that was using it rejects.
@@ -74,7 +84,7 @@ export async function runPooledTransaction<Result>(
   }
 }
 
-/** Runs `work` on a connection of its own, without the pool's query timeout. */
+/** Runs `work` on a connection of its own, without the pool's timeouts. */
 export async function runWithConnection<Result>(
   databaseUrl: string,
   work: (database: Database) => Promise<Result>,

@@ -4,7 +4,7 @@ import { createTransport } from 'nodemailer';
 import type { Mailer } from './types';
 
 // Below the app's 10 s request timeout, so that the app receives the 503.
-const SEND_TIMEOUT_MS = 8000;
+const SEND_TIMEOUT_MS = 6000;
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport({

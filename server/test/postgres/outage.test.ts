@@ -33,6 +33,10 @@ test.each(OUTAGE_MODES)('responds with 503 only while the database is %s', async
   expect(responses).toMatchObject(Array(16).fill(buildError(503, 'database_unavailable')));
 
   proxy.setMode('forwarding');
+  // Connection attempts from the outage may occupy the pool until they time out.
+  await expect
+    .poll(() => api.send('GET /health'), { timeout: 30_000 })
+    .toMatchObject({ status: 200 });
   expect((await player.bookSlot(courtId, TUESDAY_18H)).status).toBe(201);
 });
 

@@ -89,3 +89,12 @@ test('an unexpected error gets 500 without its details', async () => {
     body: { code: 'internal_error', message: 'Internal server error' },
   });
 });
+
+test('responses forbid caching and content sniffing', async () => {
+  const { headers } = await startApi().server.inject('/account');
+
+  expect(headers).toMatchObject({
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+  });
+});
