@@ -1,0 +1,51 @@
+import type { Page } from '@playwright/test';
+
+import { openApp, openTab, pressButton, pressByRole, test } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+
+const COMPLETED_MATCH_NAME = /with .*\d–\d/;
+const PLANNED_MATCH_NAME = /with .*10:30/;
+
+async function openMatch(page: Page, scenario: string, name: RegExp) {
+  await openApp(page, { scenario });
+  await openTab(page, 'Matches');
+  await page.getByRole('button', { name }).first().click();
+}
+
+async function openSkillEstimate(page: Page, parameters: Record<string, string>) {
+  await openApp(page, parameters);
+  await openTab(page, 'Stats');
+  await pressButton(page, /^Skill level/);
+}
+
+for (const scenario of ['season', 'longNames', 'allLosses', 'resultsOnly', 'noTags']) {
+  test(`a completed match and its result image: ${scenario}`, async ({ page }) => {
+    await openMatch(page, scenario, COMPLETED_MATCH_NAME);
+    await captureScreen(page, `detail-completed-${scenario}`);
+    await pressButton(page, 'Share Result');
+    await captureScreen(page, `detail-image-${scenario}`, 1);
+  });
+}
+
+for (const scenario of ['season', 'longNames']) {
+  test(`a planned match: ${scenario}`, async ({ page }) => {
+    await openMatch(page, scenario, PLANNED_MATCH_NAME);
+    await captureScreen(page, `detail-planned-${scenario}`);
+  });
+}
+
+test('the skill estimate of a season', async ({ page }) => {
+  await openSkillEstimate(page, { scenario: 'season' });
+  await captureScreen(page, 'skill-season');
+  await pressByRole(page, 'radio', 'By Month');
+  await captureScreen(page, 'skill-months', 1);
+  await pressButton(page, 'About Your Level');
+  await captureScreen(page, 'skill-explanation', 1);
+});
+
+for (const matchCount of ['3', '5']) {
+  test(`the skill estimate after ${matchCount} results`, async ({ page }) => {
+    await openSkillEstimate(page, { scenario: 'resultsOnly', matches: matchCount });
+    await captureScreen(page, `skill-${matchCount}-results`);
+  });
+}
