@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { openApp, openTab, pressButton, pressByRole, test } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { scorePoints } from '../support/matches';
 
 const COMPLETED_MATCH_NAME = /with .*\d–\d/;
 const PLANNED_MATCH_NAME = /with .*10:30/;
@@ -18,7 +19,7 @@ async function openSkillEstimate(page: Page, parameters: Record<string, string>)
   await pressButton(page, /^Skill level/);
 }
 
-for (const scenario of ['season', 'longNames', 'allLosses', 'resultsOnly', 'noTags']) {
+for (const scenario of ['season', 'longNames', 'allLosses', 'resultsOnly']) {
   test(`a completed match and its result image: ${scenario}`, async ({ page }) => {
     await openMatch(page, scenario, COMPLETED_MATCH_NAME);
     await captureScreen(page, `detail-completed-${scenario}`);
@@ -34,11 +35,26 @@ for (const scenario of ['season', 'longNames']) {
   });
 }
 
+for (const endLabel of ['Finish', 'Discard']) {
+  test(`a live match, then after ${endLabel}`, async ({ page }) => {
+    await openMatch(page, 'season', PLANNED_MATCH_NAME);
+    await pressButton(page, 'Start Scoring');
+    await scorePoints(page, 'uutuu');
+    await pressButton(page, 'Minimize');
+    await captureScreen(page, 'detail-live', 1);
+    await pressButton(page, 'Resume Scoring');
+    await pressButton(page, 'Finish');
+    await pressButton(page, `${endLabel} Match`);
+    if (endLabel === 'Finish') await pressButton(page, 'Done');
+    await captureScreen(page, `detail-after-${endLabel.toLowerCase()}`, 2);
+  });
+}
+
 test('the skill estimate of a season', async ({ page }) => {
   await openSkillEstimate(page, { scenario: 'season' });
   await captureScreen(page, 'skill-season');
-  await pressByRole(page, 'radio', 'By Month');
-  await captureScreen(page, 'skill-months', 1);
+  await pressByRole(page, 'radio', 'By Match');
+  await captureScreen(page, 'skill-by-match', 1);
   await pressButton(page, 'About Your Level');
   await captureScreen(page, 'skill-explanation', 1);
 });

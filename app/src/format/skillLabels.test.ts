@@ -51,9 +51,9 @@ test('compares the opponents with the last estimate in a later one', () => {
 });
 
 test.each([
-  [0.3, '▲ 0.3 in 3 months'],
-  [-1, '▼ 1.0 in 3 months'],
+  [0.3, 'Up 0.3 in 3 months'],
+  [-1, 'Down 1.0 in 3 months'],
   [0, 'No change in 3 months'],
 ])('describes a change of %d as "%s"', (change, expectedText) => {
-  expect(describeLevelChange(change)).toBe(expectedText);
+  expect(describeLevelChange(change).text).toBe(expectedText);
 });

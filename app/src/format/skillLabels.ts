@@ -5,6 +5,7 @@ import { getLevelRatio } from '../domain/skill/skillTrend';
 import { countLost } from '../domain/statistics/winCount';
 import { formatLevel, formatPercent, formatQuantity } from './numbers';
 import { SHOT_TYPE_LABELS } from './shotLabels';
+import { formatOutcomes, formatWinCount, getDirection, type RateChange } from './statsLabels';
 
 type SkillFactor = { label: string; value: string; ratio: number | null; caption: string };
 
@@ -18,15 +19,16 @@ export function describeSkillFactors(report: SkillReport): SkillFactor[] {
   ];
 }
 
-export function describeLevelChange(change: number): string {
-  if (change === 0) return 'No change in 3 months';
-  return `${change > 0 ? '▲' : '▼'} ${formatLevel(Math.abs(change))} in 3 months`;
+export function describeLevelChange(change: number): RateChange {
+  const direction = getDirection(change);
+  const amount = formatLevel(Math.abs(change));
+  const descriptions = { up: `Up ${amount}`, down: `Down ${amount}`, unchanged: 'No change' };
+  return { direction, text: `${descriptions[direction]} in 3 months` };
 }
 
 /** `Backhand · 36% (9 of 25)`. */
 export function formatTipTitle({ type, accuracy }: SkillTip): string {
-  const counts = `${accuracy.wonCount} of ${accuracy.totalCount}`;
-  return `${SHOT_TYPE_LABELS[type]} · ${formatPercent(accuracy.ratio)} (${counts})`;
+  return `${SHOT_TYPE_LABELS[type]} · ${formatPercent(accuracy.ratio)} (${formatWinCount(accuracy)})`;
 }
 
 /** `4 more winners or errors`. */
@@ -35,7 +37,7 @@ export function formatMissingShots(shotCount: number): string {
 }
 
 function describeWinRate({ estimate: { winRate, contributions } }: SkillReport): SkillFactor {
-  const counts = `${winRate.wonCount} of ${winRate.totalCount} won`;
+  const counts = `${formatWinCount(winRate)} won`;
   const caption =
     winRate.ratio === null
       ? 'Needs a match that is won or lost'
@@ -44,7 +46,10 @@ function describeWinRate({ estimate: { winRate, contributions } }: SkillReport):
 }
 
 function describeAccuracy({ estimate: { accuracy, contributions } }: SkillReport): SkillFactor {
-  const counts = `${formatQuantity(accuracy.wonCount, 'winner')}, ${formatQuantity(countLost(accuracy), 'error')}`;
+  const counts = formatOutcomes({
+    winnerCount: accuracy.wonCount,
+    errorCount: countLost(accuracy),
+  });
   const caption =
     accuracy.ratio === null
       ? `Needs ${formatMissingShots(accuracy.missingCount)} tagged`

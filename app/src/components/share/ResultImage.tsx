@@ -5,14 +5,14 @@ import { StyleSheet } from 'react-native';
 
 import { parseLocalDate } from '../../domain/calendar/localDate';
 import type { CompletedMatch } from '../../domain/matches/types';
-import { listPlayedSets } from '../../domain/scoring/matchSets';
-import { formatSetScore } from '../../domain/scoring/scoreText';
+import { SETS_TO_WIN } from '../../domain/scoring/score';
+import { formatMatchScore } from '../../domain/scoring/scoreText';
 import { MATCH_TYPE_LABELS, RESULT_LABELS } from '../../format/matchLabels';
 import { listResultFigures } from '../../format/resultFigures';
 import { useMatchFlow } from '../../hooks/useMatchFlow';
 import { useTeamNames } from '../../hooks/useTeamNames';
 import { useTheme } from '../../theme/ThemeContext';
-import { GUTTER, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { BrandMark } from '../BrandMark';
 import { MomentumChart } from '../charts/MomentumChart';
@@ -47,19 +47,7 @@ export function ResultImage({ match }: { match: CompletedMatch }): ReactNode {
         <AppText variant="overline" color="secondaryText" allowFontScaling={false}>
           {RESULT_LABELS[match.result]} · {MATCH_TYPE_LABELS[match.type]}
         </AppText>
-        <Row wrap gap={0} accessible style={styles.sets}>
-          {listPlayedSets(match).map((set, setIndex) => (
-            <AppText
-              key={setIndex}
-              variant="largeTitle"
-              color={isWin ? 'accent' : 'text'}
-              allowFontScaling={false}
-              style={styles.setScore}
-            >
-              {formatSetScore(set)}
-            </AppText>
-          ))}
-        </Row>
+        <HeroScore match={match} />
         <AppText variant="headline" allowFontScaling={false}>
           {names.us}
         </AppText>
@@ -76,9 +64,30 @@ export function ResultImage({ match }: { match: CompletedMatch }): ReactNode {
   );
 }
 
+/** Each set is its own text, so that a long score wraps between sets and not at a dash. */
+function HeroScore({ match }: { match: CompletedMatch }): ReactNode {
+  const setScores = (formatMatchScore(match) || '0–0').split(' ');
+  const fontSize = setScores.length > SETS_TO_WIN ? 32 : 40;
+
+  return (
+    <Row wrap gap={0} accessible>
+      {setScores.map((setScore, setIndex) => (
+        <AppText
+          key={setIndex}
+          variant="largeTitle"
+          color={match.result === 'win' ? 'accent' : 'text'}
+          allowFontScaling={false}
+          style={[styles.setScore, { fontSize }]}
+        >
+          {setScore}
+        </AppText>
+      ))}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   image: { gap: spacing.md, padding: spacing.md + spacing.xs },
   wordmark: { flex: 1 },
-  sets: { columnGap: GUTTER },
-  setScore: { fontSize: 40, fontWeight: '800' },
+  setScore: { marginRight: spacing.md, fontWeight: '800' },
 });

@@ -32,7 +32,7 @@ export function renderHeader(
       <div>
         <b class="level-label">${label}</b>
         <p>${isProvisional ? 'Provisional, on' : 'On'} a scale of 1.0 to 7.0</p>
-        ${change === null ? '' : `<p>${describeLevelChange(change)}</p>`}
+        ${change === null ? '' : `<p>${describeLevelChange(change).text}</p>`}
       </div>
     </header>`;
 }

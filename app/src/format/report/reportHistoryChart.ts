@@ -34,7 +34,7 @@ export function renderHistoryChart(estimates: SkillEstimate[]): string {
       <polyline points="${vertices}"/>
       <circle cx="${lastX}" cy="${getY(levels.at(-1)?.level ?? min)}" r="4"/>
     </svg>
-    <small>${formatQuantity(levels.length, 'estimate')}, one a match: ${formatDateRange(levels)}</small>`;
+    <small>${formatQuantity(levels.length, 'estimate')}, ${formatDateRange(levels)}</small>`;
 }
 
 function formatDateRange(levels: DatedLevel[]): string {

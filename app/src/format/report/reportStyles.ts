@@ -52,7 +52,7 @@ export const REPORT_STYLES = `
   th, td { padding: 3px 0; border-bottom: 1px solid ${light.border}; text-align: right; }
   th { color: ${light.secondaryText}; font-size: 11px; font-weight: 400; }
   th:first-child, td:first-child { text-align: left; }
-  td:last-child { font-weight: 700; }
+  td:last-child { width: 18%; font-weight: 700; }
 
   .tip { padding: 12px 14px; border-radius: 12px; background: ${light.accentTint}; }
   .tip h3 { margin-bottom: 4px; color: ${light.accent}; font-size: 14px; }

@@ -1,8 +1,9 @@
 import type { SkillReport } from '../../domain/skill/skillReport';
 import { sumShotCounts, type ShotTotals } from '../../domain/statistics/shotTypeStats';
 import type { Rate } from '../../domain/statistics/winCount';
-import { formatCount, formatPercent, formatQuantity, MISSING_VALUE } from '../numbers';
+import { formatCount, formatPercent, MISSING_VALUE } from '../numbers';
 import { SHOT_TYPE_LABELS } from '../shotLabels';
+import { formatCases, formatWinCount } from '../statsLabels';
 
 export function renderShotTable({ shotTypes }: SkillReport): string {
   return renderTable(
@@ -16,7 +17,7 @@ export function renderShotTable({ shotTypes }: SkillReport): string {
 }
 
 export function renderPointTable({ pointStats, shotPatterns }: SkillReport): string {
-  const scoredMatches = formatQuantity(pointStats.scoredMatchCount, 'match', 'matches');
+  const scoredMatches = formatCases(pointStats.scoredMatchCount, 'match');
   return renderTable(
     ['Figure', 'Count', 'Rate'],
     [
@@ -38,9 +39,9 @@ function formatShotRow(label: string, totals: ShotTotals): string[] {
   return [label, ...counts.map(formatCount), formatPercent(totals.accuracy.ratio)];
 }
 
-function formatRateRow(label: string, { wonCount, totalCount, ratio }: Rate): string[] {
-  const counts = `${formatCount(wonCount)} of ${formatCount(totalCount)}`;
-  return [label, totalCount > 0 ? counts : MISSING_VALUE, formatPercent(ratio)];
+function formatRateRow(label: string, rate: Rate): string[] {
+  const counts = rate.totalCount > 0 ? formatWinCount(rate) : MISSING_VALUE;
+  return [label, counts, formatPercent(rate.ratio)];
 }
 
 function renderTable(headings: string[], rows: string[][], caption: string): string {

@@ -55,7 +55,7 @@ describe('after seven wins', () => {
 test('gives the change over 3 months', async () => {
   await renderSkillEstimate(buildMatchSeries('WWWWWW', { playedDate: '2026-10-08' }));
 
-  expect(screen.getByText('▲ 0.5 in 3 months')).toBeOnTheScreen();
+  expect(screen.getByText('Up 0.5 in 3 months')).toBeOnTheScreen();
 });
 
 test('gives drills for the two weakest shots', async () => {

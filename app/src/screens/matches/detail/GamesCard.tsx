@@ -2,15 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { CardHeader } from '../../../components/CardHeader';
 import { Column, Row } from '../../../components/Layout';
+import { StatCard } from '../../../components/stats/StatCard';
 import { formatCounts } from '../../../domain/scoring/scoreText';
 import type { PlayedGame, SetFlow } from '../../../domain/statistics/matchFlow';
 import { describeGame, getServeOutcomeLabel } from '../../../format/matchFlowLabels';
 import { TEAM_COLORS } from '../../../theme/teamColors';
 import { useTheme } from '../../../theme/ThemeContext';
 import { radius, spacing } from '../../../theme/tokens';
+
+const UNKNOWN_SERVER_MESSAGE =
+  'This match has no serve or break figures. To get them, say who serves first when you score.';
 
 export function GamesCard({ sets }: { sets: SetFlow[] }): ReactNode {
   // Only the last set can be without a finished game, so the set numbers are unaffected.
@@ -19,11 +21,11 @@ export function GamesCard({ sets }: { sets: SetFlow[] }): ReactNode {
   const isServerKnown = sets.some((set) => set.games.some((game) => game.servingTeam !== null));
 
   return (
-    <Card>
-      <CardHeader
-        title="Game by Game"
-        explanation="Each tile is the score after a game: a hold if the serving pair won it, and a break if the receiving pair did."
-      />
+    <StatCard
+      title="Game by Game"
+      explanation="Each tile is the score after a game: a hold if the serving pair won it, and a break if the receiving pair did."
+      footnote={isServerKnown ? undefined : UNKNOWN_SERVER_MESSAGE}
+    >
       {setsWithGames.map((set, setIndex) => (
         <Column key={set.startIndex}>
           <AppText variant="captionStrong">Set {setIndex + 1}</AppText>
@@ -34,13 +36,7 @@ export function GamesCard({ sets }: { sets: SetFlow[] }): ReactNode {
           </Row>
         </Column>
       ))}
-      {!isServerKnown && (
-        <AppText variant="caption" color="secondaryText">
-          This match has no serve or break figures. To get them, say who serves first when you
-          score.
-        </AppText>
-      )}
-    </Card>
+    </StatCard>
   );
 }
 

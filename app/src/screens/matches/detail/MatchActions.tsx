@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
+import { isResultOnly } from '../../../domain/matches/matchEditing';
 import type { Match } from '../../../domain/matches/types';
 import { usePressGuard } from '../../../hooks/usePressGuard';
 import { useTabNavigation } from '../../../navigation/types';
@@ -40,7 +41,7 @@ export function MatchActions({ match }: { match: Match }): ReactNode {
         title="Edit Match"
         onPress={() => navigation.navigate('MatchEditor', { matchId: match.id })}
       />
-      {match.status === 'completed' && match.summary === null && (
+      {isResultOnly(match) && (
         <ListRow
           icon="keypad-outline"
           title="Edit Result"

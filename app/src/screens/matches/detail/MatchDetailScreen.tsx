@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '../../../components/EmptyState';
 import { MatchJournalCard } from '../../../components/journal/MatchJournalCard';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ShareResultButton } from '../../../components/share/ShareResultButton';
 import type { TabScreenProps } from '../../../navigation/types';
 import { useRecord } from '../../../stores/StoresContext';
+import { UnavailableMatchScreen } from '../UnavailableMatchScreen';
 import { MatchActions } from './MatchActions';
 import { MatchAnalysis } from './MatchAnalysis';
 import { MatchFacts } from './MatchFacts';
@@ -14,21 +14,9 @@ import { MatchOverview } from './MatchOverview';
 import { MatchPreparation } from './MatchPreparation';
 import { ScoringButtons } from './ScoringButtons';
 
-export function MatchDetailScreen({ navigation, route }: TabScreenProps<'MatchDetail'>): ReactNode {
+export function MatchDetailScreen({ route }: TabScreenProps<'MatchDetail'>): ReactNode {
   const match = useRecord('match', route.params.matchId);
-
-  if (!match) {
-    return (
-      <Screen header={<ScreenHeader title="Match" />}>
-        <EmptyState
-          icon="trash-outline"
-          title="This match was deleted"
-          message="It no longer counts in your statistics."
-          action={{ label: 'Go Back', onPress: () => navigation.goBack() }}
-        />
-      </Screen>
-    );
-  }
+  if (!match) return <UnavailableMatchScreen />;
 
   const canBeScored = match.status === 'planned' || match.status === 'live';
 

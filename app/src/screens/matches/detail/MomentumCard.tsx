@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { CardHeader } from '../../../components/CardHeader';
 import { MomentumChart } from '../../../components/charts/MomentumChart';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
+import { StatCard } from '../../../components/stats/StatCard';
 import { TEAMS } from '../../../domain/scoring/types';
 import type { MatchFlow } from '../../../domain/statistics/matchFlow';
 import { describeLargestLead } from '../../../format/matchFlowLabels';
@@ -21,17 +20,15 @@ type MomentumCardProps = { flow: MatchFlow; longestPointRun: number };
 
 export function MomentumCard({ flow, longestPointRun }: MomentumCardProps): ReactNode {
   return (
-    <Card>
-      <CardHeader
-        title="Momentum"
-        explanation="The line climbs with every point you won and falls with every point you lost, and your best run is the most points you won in a row."
-      >
-        {longestPointRun > 0 && (
-          <AppText variant="caption" color="secondaryText">
-            Best run: {formatQuantity(longestPointRun, 'point')}
-          </AppText>
-        )}
-      </CardHeader>
+    <StatCard
+      title="Momentum"
+      explanation="The line climbs with every point you won and falls with every point you lost, and your best run is the most points you won in a row."
+      accessory={
+        <AppText variant="caption" color="secondaryText">
+          Best run: {formatQuantity(longestPointRun, 'point')}
+        </AppText>
+      }
+    >
       <MomentumChart flow={flow} height={CHART_HEIGHT} />
       <Row wrap justify="space-between" aria-hidden>
         {TEAMS.map((team) => (
@@ -43,6 +40,6 @@ export function MomentumCard({ flow, longestPointRun }: MomentumCardProps): Reac
           </Row>
         ))}
       </Row>
-    </Card>
+    </StatCard>
   );
 }

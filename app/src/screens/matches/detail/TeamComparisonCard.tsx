@@ -2,30 +2,29 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { CardHeader } from '../../../components/CardHeader';
 import { Column, Row } from '../../../components/Layout';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { StatCard } from '../../../components/stats/StatCard';
 import type { CompletedMatch } from '../../../domain/matches/types';
 import { TEAMS, type Team } from '../../../domain/scoring/types';
+import { compareSetScores } from '../../../domain/statistics/setComparison';
 import { compareTeams, type TeamComparisonRow } from '../../../domain/statistics/teamComparison';
 import { TEAM_COLORS } from '../../../theme/teamColors';
 import { spacing } from '../../../theme/tokens';
 
 export function TeamComparisonCard({ match }: { match: CompletedMatch }): ReactNode {
-  const rows = match.summary ? compareTeams(match.summary) : [];
+  const rows = match.summary ? compareTeams(match.summary) : compareSetScores(match);
   if (rows.length === 0) return null;
 
   return (
-    <Card>
-      <CardHeader
-        title="Us and Them"
-        explanation="Your pair is on the left and theirs on the right, and a figure such as 4/9 means 4 won out of 9 chances."
-      />
+    <StatCard
+      title="Us and Them"
+      explanation="Your pair is on the left and theirs on the right, and a figure such as 4/9 means 4 won out of 9 chances."
+    >
       {rows.map((row) => (
         <ComparisonBar key={row.label} row={row} />
       ))}
-    </Card>
+    </StatCard>
   );
 }
 

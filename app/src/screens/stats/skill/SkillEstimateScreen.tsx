@@ -18,9 +18,9 @@ import { SkillLevelCard } from './SkillLevelCard';
 import { SkillTips } from './SkillTips';
 
 const EXPLANATION = [
-  'Your level is worked out on this phone after every match, from your last 20. It starts at your last estimate, or the first time at your own rating, or at 3.0 without one.',
-  'Winning more than half of those matches adds up to 0.75, and hitting more winners than errors adds up to 0.5. Less than half takes off in the same way.',
-  'It also moves 30% of the way to your opponents’ level. An opponent without a level counts as your starting level, so rate your mates for a better estimate.',
+  'Your level is worked out on this phone after every match, from your last 20. Each estimate builds on the one before. The first builds on your own rating, or on 3.0.',
+  'A win rate above 50% adds as much as 0.75, and an accuracy above 50% as much as 0.5. Below 50%, each takes off in the same way.',
+  'Your level also moves 30% of the way to your opponents’ level. An opponent without a level counts as your starting level, so rate your mates for a better estimate.',
 ].join('\n\n');
 
 export function SkillEstimateScreen({ navigation }: TabScreenProps<'SkillEstimate'>): ReactNode {

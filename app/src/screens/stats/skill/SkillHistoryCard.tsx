@@ -2,11 +2,10 @@ import { format } from 'date-fns';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { CardHeader } from '../../../components/CardHeader';
 import { LineChart } from '../../../components/charts/LineChart';
 import { Row } from '../../../components/Layout';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { StatCard } from '../../../components/stats/StatCard';
 import { parseLocalDate, type LocalDate } from '../../../domain/calendar/localDate';
 import type { SkillEstimate } from '../../../domain/skill/skillHistory';
 import {
@@ -17,6 +16,9 @@ import {
 } from '../../../domain/skill/skillTrend';
 import { formatLevel } from '../../../format/numbers';
 import { useToday } from '../../../hooks/useClock';
+
+/** A history of at least this many months opens by month. */
+const LONG_HISTORY_MONTH_COUNT = 4;
 
 const INTERVAL_OPTIONS = [
   { value: 'match', label: 'By Match' },
@@ -36,14 +38,15 @@ export function SkillHistoryCard({ estimates }: { estimates: SkillEstimate[] }):
     () => ({ match: listLevelsByMatch(estimates), month: listLevelsByMonth(estimates, today) }),
     [estimates, today],
   );
-  const [selectedInterval, setSelectedInterval] = useState<Interval>('match');
+  const [selectedInterval, setSelectedInterval] = useState<Interval>(
+    levelsByInterval.month.length >= LONG_HISTORY_MONTH_COUNT ? 'month' : 'match',
+  );
 
   return (
-    <Card>
-      <CardHeader
-        title="Level History"
-        explanation="Your level after each of your latest matches, or at the end of each month."
-      />
+    <StatCard
+      title="Level History"
+      explanation="Your level after each of your latest matches, or at the end of each month."
+    >
       {estimates.length === 1 ? (
         <AppText color="secondaryText">
           This is your first estimate. The line starts with your next match.
@@ -63,7 +66,7 @@ export function SkillHistoryCard({ estimates }: { estimates: SkillEstimate[] }):
           />
         </>
       )}
-    </Card>
+    </StatCard>
   );
 }
 

@@ -4,9 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
-import { Pill } from '../../../components/Pill';
 import { Ring } from '../../../components/Ring';
+import { ChangeText } from '../../../components/stats/ChangeText';
+import { useIsNarrowScreen } from '../../../components/stats/useIsNarrowScreen';
 import type { EstimatedSkillLevel } from '../../../domain/skill/skillLevel';
 import { getLevelRatio } from '../../../domain/skill/skillTrend';
 import { formatLevel } from '../../../format/numbers';
@@ -18,6 +20,7 @@ import { spacing } from '../../../theme/tokens';
 export function SkillLevelCard({ skillLevel }: { skillLevel: EstimatedSkillLevel }): ReactNode {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
+  const isNarrow = useIsNarrowScreen();
   const { estimate, label, change, isProvisional } = skillLevel;
   const levelText = formatLevel(estimate.level);
 
@@ -30,20 +33,22 @@ export function SkillLevelCard({ skillLevel }: { skillLevel: EstimatedSkillLevel
       />
       <Row gap={spacing.md}>
         <Ring
+          size={isNarrow ? 88 : 104}
           ratio={getLevelRatio(estimate.level)}
           text={levelText}
           accessibilityLabel={`Level ${levelText}`}
         />
-        <Column fill gap={spacing.xs} align="flex-start">
+        <Column fill gap={spacing.xs}>
           <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
             {label}
           </AppText>
-          {isProvisional && <Pill label="Provisional" icon="hourglass-outline" />}
-          {change !== null && (
-            <AppText variant="captionStrong" color={change > 0 ? 'accent' : 'secondaryText'}>
-              {describeLevelChange(change)}
-            </AppText>
+          {isProvisional && (
+            <Row gap={spacing.xs}>
+              <Icon name="hourglass-outline" size={14} />
+              <AppText variant="captionStrong">Provisional</AppText>
+            </Row>
           )}
+          {change !== null && <ChangeText change={describeLevelChange(change)} />}
           <AppText variant="caption" color="secondaryText">
             On a scale of 1.0 to 7.0, from your last {estimate.matchCount} matches
           </AppText>
