@@ -8,7 +8,7 @@ const FOUR_MATCHES = buildMatchSeries('WLWL', { playedDate: '2027-01-04' });
 
 async function enterWinOfPlannedMatch() {
   await openTab('Matches');
-  await pressButton(/Ana & Pablo.*Tue 5 Jan/);
+  await pressButton(/^Tue 5 Jan/);
   await pressButton('Enter Result');
   for (const setLabel of ['Set 1', 'Set 2']) {
     await enterText(`${setLabel}, Us`, '6');

@@ -11,10 +11,10 @@ export function buildScoredMatchRecords(logOverrides = {}) {
   return { match: [match], matchLog: [{ ...log, id: match.id }] };
 }
 
-/** Opens the only match against Ana and Pablo. */
+/** Opens the only match in which Leo is the partner. */
 export async function openMatchDetail() {
   await openTab('Matches');
-  await pressButton(/Ana & Pablo.*with Leo/);
+  await pressButton(/with Leo$/);
 }
 
 export async function renderMatchDetail(records) {
