@@ -33,15 +33,17 @@ export const MatchCard = memo(function MatchCard({ match }: MatchProps): ReactNo
       <Row gap={GUTTER}>
         <StatusSymbol match={match} />
         <Column fill gap={0}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {names.them}
-          </AppText>
+          <Row wrap justify="space-between" style={styles.headline}>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {names.them}
+            </AppText>
+            <StatusText match={match} />
+          </Row>
           <AppText variant="caption" color="secondaryText" numberOfLines={2}>
             {formatRelativeDay(getMatchDate(match), today)}
             {names.partner !== null && ` · with ${names.partner}`}
           </AppText>
         </Column>
-        <StatusText match={match} />
       </Row>
     </Card>
   );
@@ -65,11 +67,7 @@ function StatusText({ match }: MatchProps): ReactNode {
 
   switch (match.status) {
     case 'completed':
-      return (
-        <AppText variant="bodyStrong" align="right" style={styles.score}>
-          {formatMatchScore(match)}
-        </AppText>
-      );
+      return <AppText variant="bodyStrong">{formatMatchScore(match)}</AppText>;
     case 'planned':
       return <AppText variant="bodyStrong">{formatTime(new Date(match.startAt))}</AppText>;
     case 'live':
@@ -81,5 +79,5 @@ function StatusText({ match }: MatchProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: GUTTER },
-  score: { maxWidth: '45%' },
+  headline: { rowGap: 0 },
 });

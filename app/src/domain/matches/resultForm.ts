@@ -74,6 +74,14 @@ export function isDecidedInTwoSets(format: MatchFormat, inputs: SetScoreInput[])
   return finishedSets.length === SETS_TO_WIN && getMatchWinner(finishedSets) !== null;
 }
 
+/** Tells whether every typed set is finished and the match is still undecided. */
+export function isNextSetExpected(format: MatchFormat, inputs: SetScoreInput[]): boolean {
+  const parsed = parseSetScores(format, inputs);
+  return (
+    parsed.isValid && !parsed.matchSets.unfinishedSet && !getMatchWinner(parsed.matchSets.sets)
+  );
+}
+
 /**
  * Tells whether focus can move on after `text` was typed. Games have one digit, while a 1
  * in a tie-break may be the start of 10 or more.

@@ -1,12 +1,10 @@
 import { format } from 'date-fns';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
-import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { MatchCard } from '../../components/match/MatchCard';
 import { createOptions } from '../../components/option';
-import { OptionSheet } from '../../components/OptionSheet';
 import { Screen } from '../../components/Screen';
 import { LargeHeader } from '../../components/ScreenHeader';
 import { VirtualList } from '../../components/ScrollArea';
@@ -20,15 +18,14 @@ import {
   type MatchGroups,
 } from '../../domain/matches/matchHistory';
 import type { Match } from '../../domain/matches/types';
-import { PERIOD_LABELS, PERIODS } from '../../domain/statistics/period';
 import { RESULT_LABELS } from '../../format/matchLabels';
 import { useToday } from '../../hooks/useClock';
 import { useMatchHistory } from '../../hooks/useMatchHistory';
 import { useTabNavigation } from '../../navigation/types';
+import { PeriodButton } from '../stats/filter/PeriodButton';
 
 const NO_FILTER: HistoryFilter = { result: 'all', period: 'allTime' };
 const RESULT_OPTIONS = createOptions(RESULT_FILTERS, { ...RESULT_LABELS, all: 'All' });
-const PERIOD_OPTIONS = createOptions(PERIODS, PERIOD_LABELS);
 
 /** A string is a heading. */
 type HistoryRow = Match | string;
@@ -38,7 +35,6 @@ export function HistoryScreen(): ReactNode {
   const matches = useMatchHistory();
   const today = useToday();
   const [filter, setFilter] = useState(NO_FILTER);
-  const [isPeriodSheetOpen, setIsPeriodSheetOpen] = useState(false);
   const rows = useMemo(
     () => toRows(groupMatches(matches, filter, today)),
     [matches, filter, today],
@@ -63,11 +59,9 @@ export function HistoryScreen(): ReactNode {
       isScrollable={false}
       header={
         <LargeHeader title="Matches">
-          <Chip
-            label={PERIOD_LABELS[filter.period]}
-            accessibilityLabel={`Period: ${PERIOD_LABELS[filter.period]}`}
-            trailingIcon="chevron-down"
-            onPress={() => setIsPeriodSheetOpen(true)}
+          <PeriodButton
+            period={filter.period}
+            onChange={(period) => setFilter({ ...filter, period })}
           />
           <IconButton icon="add-circle" size={32} color="accent" {...newMatchAction} />
         </LargeHeader>
@@ -95,15 +89,6 @@ export function HistoryScreen(): ReactNode {
           />
         }
       />
-      {isPeriodSheetOpen && (
-        <OptionSheet
-          title="Period"
-          options={PERIOD_OPTIONS}
-          value={filter.period}
-          onChange={(period) => setFilter({ ...filter, period })}
-          onClose={() => setIsPeriodSheetOpen(false)}
-        />
-      )}
     </Screen>
   );
 }

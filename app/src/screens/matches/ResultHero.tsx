@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,17 +5,15 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
-import { FigureRow, type Figure } from '../../components/FigureRow';
+import { FigureRow } from '../../components/FigureRow';
 import { Column, Row } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
 import type { CompletedMatch } from '../../domain/matches/types';
-import { countGames, listPlayedSets } from '../../domain/scoring/matchSets';
-import { countSetsWon } from '../../domain/scoring/score';
-import { formatCounts, formatSetScore } from '../../domain/scoring/scoreText';
-import { countLost } from '../../domain/statistics/winCount';
-import { formatDuration } from '../../format/dates';
+import { listPlayedSets } from '../../domain/scoring/matchSets';
+import { SETS_TO_WIN } from '../../domain/scoring/score';
+import { formatSetScore } from '../../domain/scoring/scoreText';
 import { RESULT_LABELS } from '../../format/matchLabels';
-import { formatCount } from '../../format/numbers';
+import { listResultFigures } from '../../format/resultFigures';
 import { useTeamNames } from '../../hooks/useTeamNames';
 import { useTheme } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
@@ -28,11 +25,6 @@ export function ResultHero({ match }: { match: CompletedMatch }): ReactNode {
   const isWin = match.result === 'win';
   const playedSets = listPlayedSets(match);
   const displayedSets = playedSets.length > 0 ? playedSets : [{ us: 0, them: 0 }];
-  const durationMs = match.summary?.durationMs;
-  const details = compact([
-    names.partner && `with ${names.partner}`,
-    durationMs && formatDuration(durationMs),
-  ]);
 
   return (
     <Card style={[styles.card, isWin && { borderColor: colors.accent }]}>
@@ -48,13 +40,13 @@ export function ResultHero({ match }: { match: CompletedMatch }): ReactNode {
           icon={isWin ? 'trophy' : undefined}
           iconColor="accent"
         />
-        <Row wrap justify="center" style={styles.sets}>
+        <Row wrap gap={0} justify="center">
           {displayedSets.map((set, setIndex) => (
             <AppText
               key={setIndex}
               variant="largeTitle"
               maxFontSizeMultiplier={1.2}
-              style={styles.set}
+              style={[styles.set, displayedSets.length > SETS_TO_WIN && styles.smallSet]}
             >
               {formatSetScore(set)}
             </AppText>
@@ -63,39 +55,20 @@ export function ResultHero({ match }: { match: CompletedMatch }): ReactNode {
         <AppText variant="bodyStrong" align="center">
           against {names.them}
         </AppText>
-        {details.length > 0 && (
+        {names.partner !== null && (
           <AppText variant="caption" color="secondaryText" align="center">
-            {details.join(' · ')}
+            with {names.partner}
           </AppText>
         )}
       </Column>
       <Divider />
-      <FigureRow figures={listFigures(match)} />
+      <FigureRow figures={listResultFigures(match)} />
     </Card>
   );
 }
 
-/** Returns the most detailed figures that the match has: shots, else points, else sets. */
-function listFigures(match: CompletedMatch): Figure[] {
-  const sets = { label: 'Sets', value: formatCounts(countSetsWon(match.sets)) };
-  const games = { label: 'Games', value: formatCounts(countGames(match)) };
-  if (!match.summary) return [sets, games];
-
-  const { points: pointCount, accuracy } = match.summary;
-  const points = {
-    label: 'Points',
-    value: formatCounts({ us: pointCount.wonCount, them: countLost(pointCount) }),
-  };
-  if (accuracy.totalCount === 0) return [games, points];
-  return [
-    points,
-    { label: 'Winners', value: formatCount(accuracy.wonCount) },
-    { label: 'Errors', value: formatCount(countLost(accuracy)) },
-  ];
-}
-
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderWidth: 1, gap: spacing.md },
-  sets: { columnGap: spacing.md, rowGap: 0 },
-  set: { fontSize: 44 },
+  set: { fontSize: 40, marginHorizontal: spacing.sm },
+  smallSet: { fontSize: 30 },
 });

@@ -21,10 +21,10 @@ export function StartTimeFields({
   return (
     <Column gap={6}>
       <Row align="flex-start">
-        <Column style={{ flex: 4 }}>
+        <Column style={{ flex: 1.1 }}>
           <DateTimeField label="Date" mode="date" maximumDate={maximumDate} {...fieldProps} />
         </Column>
-        <Column style={{ flex: 3 }}>
+        <Column fill>
           <DateTimeField label="Time" mode="time" {...fieldProps} />
         </Column>
       </Row>

@@ -5,7 +5,6 @@ import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { BookingField } from '../../../components/booking/BookingField';
-import { Button } from '../../../components/Button';
 import { SegmentedField } from '../../../components/form/SegmentedField';
 import { createOptions } from '../../../components/option';
 import { Screen } from '../../../components/Screen';
@@ -26,7 +25,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { useBooking } from '../../../stores/bookings';
 import { saveMatch } from '../../../stores/matchActions';
 import { useRecord, useStores } from '../../../stores/StoresContext';
-import { FieldError } from '../FieldError';
+import { SaveButton } from '../SaveButton';
 import { StartTimeFields } from '../StartTimeFields';
 import { UnavailableMatchScreen } from '../UnavailableMatchScreen';
 import { FormatFields } from './FormatFields';
@@ -83,12 +82,7 @@ function MatchEditor({ match, booking }: MatchEditorProps): ReactNode {
     <Screen
       header={<ScreenHeader title={match ? 'Edit Match' : 'New Match'} />}
       footer={
-        <>
-          {Object.keys(formState.errors).length > 0 && (
-            <FieldError message="Not saved yet. Check the marked fields." />
-          )}
-          <Button label="Save Match" onPress={handleSubmit(saveForm)} />
-        </>
+        <SaveButton label="Save Match" errors={formState.errors} onPress={handleSubmit(saveForm)} />
       }
     >
       <PlayerFields control={control} />

@@ -17,7 +17,10 @@ import { TEAM_COLORS } from '../../../theme/teamColors';
 import { useTheme } from '../../../theme/ThemeContext';
 import { radius, spacing } from '../../../theme/tokens';
 
+const MIN_FIGURE_SIZE = 28;
 const INITIAL_FIGURE_SIZE = 72;
+/** The largest font size, relative to both buttons together, at which `AD` still fits. */
+const FIGURE_SIZE_RATIOS = { width: 0.28, height: 0.42 };
 
 type PointButtonsProps = { match: Match; score: Score; isCompact: boolean };
 
@@ -30,8 +33,9 @@ export function PointButtons({ match, score, isCompact }: PointButtonsProps): Re
   const [figureSize, setFigureSize] = useState(INITIAL_FIGURE_SIZE);
 
   function fitFigure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // Android throws on a font size of 0, which a collapsed layout would give.
-    setFigureSize(Math.max(1, Math.min(layout.width * 0.3, layout.height * 0.42)));
+    const { width, height } = FIGURE_SIZE_RATIOS;
+    const fittingSize = Math.min(layout.width * width, layout.height * height);
+    setFigureSize(Math.max(MIN_FIGURE_SIZE, fittingSize));
   }
 
   function scorePoint(team: Team): void {

@@ -1,4 +1,3 @@
-import { capitalize } from 'es-toolkit';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -7,6 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { Touchable } from '../../../components/Touchable';
 import { removeShot, type IndexedShot } from '../../../domain/scoring/matchLog';
+import { SHOT_TYPE_LABELS } from '../../../format/shotLabels';
 import { useStores } from '../../../stores/StoresContext';
 import type { Colors } from '../../../theme/colors';
 import { useThemedStyles } from '../../../theme/ThemeContext';
@@ -35,7 +35,8 @@ export function ShotPills({ shots, emptyText }: ShotPillsProps): ReactNode {
         </AppText>
       )}
       {shots.map(({ shotIndex, type, outcome }) => {
-        const label = capitalize(outcome === 'inPlay' ? type : `${type} · ${outcome}`);
+        const typeLabel = SHOT_TYPE_LABELS[type];
+        const label = outcome === 'inPlay' ? typeLabel : `${typeLabel} · ${outcome}`;
         return (
           <Touchable
             key={shotIndex}

@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Layout';
 import { addShot, getCurrentPointShots, toggleShotOutcome } from '../../../domain/scoring/matchLog';
 import { SHOT_TYPES, type MatchLog, type ShotType } from '../../../domain/scoring/types';
+import { SHOT_TYPE_LABELS } from '../../../format/shotLabels';
 import { useStores } from '../../../stores/StoresContext';
 import { GUTTER, spacing } from '../../../theme/tokens';
 import { ShotPills } from './ShotPills';
@@ -28,7 +29,7 @@ export function ShotTagsCard({ log, isCompact }: ShotTagsCardProps): ReactNode {
     return (
       <TagButton
         key={type}
-        label={capitalize(type)}
+        label={SHOT_TYPE_LABELS[type]}
         appearance={type === newestShot?.type ? 'highlighted' : 'plain'}
         onPress={() => liveMatch.editLog((current) => addShot(current, type))}
       />

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -24,6 +23,7 @@ import { saveResult } from '../../../stores/matchActions';
 import { useRecord, useStores } from '../../../stores/StoresContext';
 import { FinalSetField } from '../FinalSetField';
 import { ResultField } from '../ResultField';
+import { SaveButton } from '../SaveButton';
 import { StartTimeFields } from '../StartTimeFields';
 import { UnavailableMatchScreen } from '../UnavailableMatchScreen';
 import { SetScoresCard } from './SetScoresCard';
@@ -72,7 +72,13 @@ function ResultEditor({ match }: { match: Match }): ReactNode {
   return (
     <Screen
       header={<ScreenHeader title={isFirstEntry ? 'Enter Result' : 'Edit Result'} />}
-      footer={<Button label="Save Result" onPress={handleSubmit(saveForm)} />}
+      footer={
+        <SaveButton
+          label="Save Result"
+          errors={formState.errors}
+          onPress={handleSubmit(saveForm)}
+        />
+      }
     >
       <SetScoresCard
         match={match}

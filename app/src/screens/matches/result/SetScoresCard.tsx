@@ -4,7 +4,7 @@ import { Keyboard, type TextInput } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
-import { isDecidedInTwoSets, type ResultFormValues } from '../../../domain/matches/resultForm';
+import { isNextSetExpected, type ResultFormValues } from '../../../domain/matches/resultForm';
 import type { Match } from '../../../domain/matches/types';
 import { acceptsTieBreakInput, type SetScoreInput } from '../../../domain/scoring/parseSetScores';
 import { isSuperTieBreakAt, SETS_TO_WIN } from '../../../domain/scoring/score';
@@ -33,8 +33,7 @@ export function SetScoresCard(props: SetScoresCardProps): ReactNode {
   }
 
   function focusNextSet(setIndex: number, currentSets: SetInputs): void {
-    const nextInput = firstInputsRef.current[setIndex + 1];
-    if (nextInput && !isDecidedInTwoSets(format, currentSets)) nextInput.focus();
+    if (isNextSetExpected(format, currentSets)) firstInputsRef.current[setIndex + 1]?.focus();
     else Keyboard.dismiss();
   }
 
