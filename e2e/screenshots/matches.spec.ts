@@ -39,7 +39,9 @@ for (const scenario of ['season', 'longNames']) {
 
     await openApp(page, { scenario });
     await openTab(page, 'Matches');
-    await capture('history');
+    await pressButton(page, 'Period: All time');
+    await pressByRole(page, 'radio', 'Last 12 months');
+    await capture('history', 2);
     await pressButton(page, 'New Match');
     await pressButton(page, /^Opponent 1:/);
     await pressByRole(page, 'radio', /^Ana/);
