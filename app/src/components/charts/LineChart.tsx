@@ -21,6 +21,8 @@ export function LineChart({ points, axis, summary, selection }: LineChartProps):
     value: value === null ? undefined : value - axis.min,
     dataPointRadius: index === selection?.index ? SELECTED_DOT_RADIUS : DOT_RADIUS,
   }));
+  // gifted-charts draws a series without any value as a line along zero.
+  const lineColor = points.some(({ value }) => value !== null) ? colors.accent : 'transparent';
 
   return (
     <ChartFrame
@@ -36,7 +38,7 @@ export function LineChart({ points, axis, summary, selection }: LineChartProps):
           interpolateMissingValues={false}
           initialSpacing={columnWidth / 2}
           spacing={columnWidth}
-          color={colors.accent}
+          color={lineColor}
           thickness={2}
           dataPointsColor={colors.accent}
           hideDataPoints={columnWidth < MIN_DOT_SPACING}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { useTheme } from '../../theme/ThemeContext';
@@ -68,9 +68,8 @@ function RadarPlot({ axes, layout }: RadarLayerProps): ReactNode {
       {GRID_RATIOS.map((ratio) => (
         <Path key={ratio} d={createShape(() => ratio).outlinePath} stroke={colors.border} />
       ))}
-      {createShape(() => 1).vertices.map(({ x, y }, index) => (
-        <Line key={index} x1={0} y1={0} x2={x} y2={y} stroke={colors.border} strokeWidth={0.5} />
-      ))}
+      <Path d={createShape(() => 1).spokePath} stroke={colors.border} strokeWidth={0.5} />
+      <Path d={current.spokePath} stroke={colors.accent} strokeOpacity={0.35} />
       <Path d={current.fillPath} fill={colors.accent} fillOpacity={0.2} />
       <Path
         d={previous.outlinePath}

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { BarChart as GiftedBarChart } from 'react-native-gifted-charts';
-import { Circle } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 
 import { BarChart, type Bar } from './BarChart';
 import { createCountAxis, PERCENT_AXIS } from './chartAxis';
@@ -18,6 +18,13 @@ function renderLine(values: (number | null)[], axis = PERCENT_AXIS) {
   renderChart(<LineChart points={points} axis={axis} summary="Trend" />);
 }
 
+function countVisibleSegments() {
+  return screen
+    .UNSAFE_getAllByType(Path)
+    .filter((path) => path.props.stroke !== 'transparent')
+    .flatMap((path) => path.props.d.match(/L/g) ?? []).length;
+}
+
 describe('LineChart', () => {
   test.each([
     ['one point', [40], 1],
@@ -29,6 +36,15 @@ describe('LineChart', () => {
 
     expect(screen.UNSAFE_queryAllByType(Circle)).toHaveLength(expectedDotCount);
     expect(JSON.stringify(screen.toJSON())).not.toContain('NaN');
+  });
+
+  test.each([
+    [[null, 40, null, 60, 70, null], 1],
+    [[null, null, null], 0],
+  ])('joins only the adjacent values of %j', (values, expectedSegmentCount) => {
+    renderLine(values);
+
+    expect(countVisibleSegments()).toBe(expectedSegmentCount);
   });
 
   test('labels an axis that does not start at zero', () => {

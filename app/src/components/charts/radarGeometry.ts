@@ -2,7 +2,12 @@ import { round } from 'es-toolkit';
 
 type Point = { x: number; y: number };
 
-export type RadarShape = { vertices: Point[]; outlinePath: string; fillPath: string };
+export type RadarShape = {
+  vertices: Point[];
+  outlinePath: string;
+  spokePath: string;
+  fillPath: string;
+};
 
 /** Returns the point at `distance` from the origin. Axis 0 points up; the rest follow clockwise. */
 export function getAxisPoint(axisIndex: number, axisCount: number, distance: number): Point {
@@ -19,8 +24,10 @@ export function createRadarShape(ratios: readonly (number | null)[], radius: num
     const end = points[(index + 1) % points.length];
     return start && end ? [`M${start.x} ${start.y}L${end.x} ${end.y}`] : [];
   });
+  const vertices = points.filter((point) => point !== null);
   return {
-    vertices: points.filter((point) => point !== null),
+    vertices,
+    spokePath: vertices.map(({ x, y }) => `M0 0L${x} ${y}`).join(''),
     outlinePath: edges.join(''),
     fillPath: edges.map((edge) => `${edge}L0 0Z`).join(''),
   };

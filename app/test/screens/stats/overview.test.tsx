@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCompletedMatch, buildMatchSeries, buildShotSummary } from '../../builders/matches';
-import { pressButton, pressByRole } from '../../userActions';
+import {
+  buildCompletedMatch,
+  buildMatchSeries,
+  buildPlannedMatch,
+  buildShotSummary,
+} from '../../builders/matches';
+import { enterText, pressButton, pressByRole } from '../../userActions';
+import { renderMatchDetail } from '../matches/matchDetailSetup';
 import { openStats } from './openStats';
 
 /** A win and two losses in the week of 28 December, then two wins in the current week. */
@@ -148,5 +154,35 @@ describe('after a change to a match', () => {
     await pressButton('Back');
 
     expect(screen.getByLabelText('Competitive: 1 of 1 match · needs 4 more')).toBeOnTheScreen();
+  });
+});
+
+describe('new records on Match Summary', () => {
+  async function enterWinAfter(earlierResults: string) {
+    const earlierMatches = buildMatchSeries(earlierResults, {
+      playedDate: '2027-01-02',
+      partnerId: null,
+    });
+    await renderMatchDetail({ match: [...earlierMatches, buildPlannedMatch({ id: 'latest' })] });
+    await pressButton('Enter Result');
+    for (const setName of ['Set 1', 'Set 2']) {
+      await enterText(`${setName}, Us`, '6');
+      await enterText(`${setName}, Them`, '2');
+    }
+    await pressButton('Save Result');
+  }
+
+  test('names the record that the match beat', async () => {
+    await enterWinAfter('WW');
+
+    expect(screen.getByText('Longest win streak')).toBeOnTheScreen();
+    expect(screen.getByText('Previous best: 2 wins')).toBeOnTheScreen();
+  });
+
+  test('names none when the match only equals a record', async () => {
+    await enterWinAfter('WL');
+
+    expect(screen.queryByText('Save Result')).not.toBeOnTheScreen();
+    expect(screen.queryByText(/^New Record/)).not.toBeOnTheScreen();
   });
 });

@@ -2,6 +2,7 @@ import { invariant } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
 import type { Trend, TrendInterval } from '../../../domain/statistics/trendBuckets';
+import { MISSING_VALUE } from '../../../format/numbers';
 import { formatBucketLabel, formatBucketName } from '../../../format/trendLabels';
 import { useTabNavigation } from '../../../navigation/types';
 import type { ScopeProps } from '../useStatsScope';
@@ -42,7 +43,7 @@ export function TrendPanel<Values>({ scope, trend, metric }: TrendPanelProps<Val
   const selectedColumn = columns[selectedIndex];
   invariant(selectedColumn, 'A trend always has a bucket for today');
   const { name, reading, matchIds } = selectedColumn;
-  const values = columns.map((column) => column.reading.value);
+  const values = columns.map((column) => column.reading.value.replace(MISSING_VALUE, 'no value'));
 
   function openMatches(): void {
     navigation.navigate('StatsMatches', { title: name, matchIds });
