@@ -23,18 +23,18 @@ export function MatchRewards({ matchId }: { matchId: string }): ReactNode {
 
   return (
     <Card>
-      <Row>
-        <Column fill gap={0}>
+      <Column gap={0}>
+        <Row justify="space-between">
           <AppText variant="title" color="accent">
             {formatXpGain(reward.gainedXp)}
           </AppText>
-          <AppText variant="caption" color="secondaryText">
-            {XP_POINTS.match} for the match
-            {match.result === 'win' && ` · ${XP_POINTS.win} for the win`}
-          </AppText>
-        </Column>
-        {reward.isLevelUp && <Pill label="Level Up" tone="gold" icon="arrow-up" />}
-      </Row>
+          {reward.isLevelUp && <Pill label="Level Up" tone="gold" icon="arrow-up" />}
+        </Row>
+        <AppText variant="caption" color="secondaryText">
+          {XP_POINTS.match} for the match
+          {match.result === 'win' && ` · ${XP_POINTS.win} for the win`}
+        </AppText>
+      </Column>
       <LevelBar {...reward.levelProgress} />
       {newBadgeCodes.map((code) => (
         <Fragment key={code}>

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildJournalEntry } from '../../builders/progress';
+import { buildCompletedMatch } from '../../builders/matches';
+import { buildJournalEntry, buildMatchPointRecords } from '../../builders/progress';
 import { readStoredRecords, renderApp } from '../../renderApp';
 import { enterText, flushUpdates, openTab, pressButton } from '../../userActions';
 
@@ -119,4 +120,30 @@ test('keeps the entry when its deletion is declined', async () => {
   await pressButton('Delete Entry');
 
   expect(readStoredRecords(services, 'journalEntry')).toHaveLength(1);
+});
+
+test('does not overwrite an entry left open when Match Summary starts a new one', async () => {
+  const { match, matchLog } = buildMatchPointRecords();
+  const services = await renderApp({
+    records: {
+      match: [...match, buildCompletedMatch({ id: 'earlier-match' })],
+      matchLog,
+      journalEntry: [buildJournalEntry({ title: 'Lobs worked', matchId: 'earlier-match' })],
+    },
+  });
+  await openTab('Matches');
+  await pressButton(/6–3 6–4/);
+  await pressButton(/Lobs worked/);
+  await pressButton(/^Resume live match/);
+  await pressButton('Point for Us');
+  await pressButton('See Summary');
+
+  await pressButton(/^Write a Journal Entry/);
+  await enterText('Title', 'Held the net');
+  await pressButton('Save Entry');
+
+  expect(readStoredRecords(services, 'journalEntry')).toMatchObject([
+    { title: 'Lobs worked', matchId: 'earlier-match' },
+    { title: 'Held the net', matchId: 'match-1' },
+  ]);
 });

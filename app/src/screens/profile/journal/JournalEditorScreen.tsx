@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { isEqual } from 'es-toolkit';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
@@ -11,10 +12,20 @@ import { MatchLinkField } from './MatchLinkField';
 import { TagsField } from './TagsField';
 import { useEntryEditor } from './useEntryEditor';
 
-export function JournalEditorScreen({ route }: TabScreenProps<'JournalEditor'>): ReactNode {
-  const { entryId, matchId = null } = route.params ?? {};
+export function JournalEditorScreen({
+  navigation,
+  route,
+}: TabScreenProps<'JournalEditor'>): ReactNode {
+  const [initialParams] = useState(route.params);
+  const { entryId, matchId = null } = initialParams ?? {};
   const { control, saveEntry, deleteEntry } = useEntryEditor(entryId, matchId);
   const isNewEntry = entryId === undefined;
+
+  // Navigating here from Match Summary reuses an editor that was left open. The new entry gets a
+  // screen of its own, so that it cannot overwrite this one.
+  useEffect(() => {
+    if (!isEqual(route.params, initialParams)) navigation.push('JournalEditor', route.params);
+  }, [navigation, route.params, initialParams]);
 
   return (
     <Screen
