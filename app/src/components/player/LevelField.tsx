@@ -58,7 +58,7 @@ export function LevelField<Values extends FieldValues, Output>({
             onPress={() => handleStep(-1)}
             style={styles.stepButton}
           />
-          <Column fill gap={0}>
+          <Column fill gap={spacing.xs} align="center">
             <TextInput
               ref={ref}
               aria-label={LABEL}
@@ -104,7 +104,10 @@ const createStyles = (colors: Colors) =>
     input: {
       ...textVariants.title,
       minHeight: MIN_TARGET_SIZE,
+      width: '70%',
       padding: 0,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.fieldBorder,
       textAlign: 'center',
       color: colors.text,
     },

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle as SvgCircle } from 'react-native-svg';
@@ -9,7 +10,7 @@ import { useTheme } from '../../theme/ThemeContext';
 import type { PermissionPrompt } from './permissionPrompts';
 
 const MAX_SIZE = 300;
-const MIN_SIZE = 120;
+const MIN_SIZE = 140;
 /** The height of everything else on a permission step. */
 const RESERVED_HEIGHT = 480;
 
@@ -21,15 +22,13 @@ const SECONDARY_ICON_POSITIONS = [
 
 type PermissionIllustrationProps = Pick<PermissionPrompt, 'icon' | 'secondaryIcons'>;
 
-/** An icon inside concentric rings. It is left out where the text needs the whole screen. */
+/** An icon inside concentric rings, sized to the height that the step leaves free. */
 export function PermissionIllustration({
   icon,
   secondaryIcons,
 }: PermissionIllustrationProps): ReactNode {
   const { colors } = useTheme();
-  const size = Math.min(useWindowDimensions().height - RESERVED_HEIGHT, MAX_SIZE);
-  if (size < MIN_SIZE) return null;
-
+  const size = clamp(useWindowDimensions().height - RESERVED_HEIGHT, MIN_SIZE, MAX_SIZE);
   const ring = { cx: 50, cy: 50, fill: colors.accent, stroke: colors.accent, strokeWidth: 0.3 };
 
   return (

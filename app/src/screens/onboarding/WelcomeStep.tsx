@@ -59,6 +59,6 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingTop: spacing.sm },
   features: { alignSelf: 'center', width: '100%', maxWidth: 288 },
 });

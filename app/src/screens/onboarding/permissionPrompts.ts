@@ -18,7 +18,7 @@ export const LOCATION_PROMPT: PermissionPrompt = {
   icon: 'navigate',
   secondaryIcons: ['location', 'tennisball', 'location'],
   privacyTitle: 'Only while you search',
-  privacyMessage: 'It is sent to find clubs, and is not linked to you.',
+  privacyMessage: 'It finds clubs, and our server does not keep it.',
   requestLabel: 'Use My Location',
 };
 

@@ -4,6 +4,7 @@ import type { PickedFile } from '../../services/types';
 import { FORMAT_VERSION, RECORD_SCHEMAS, SINGLETON_ID, type RecordTypes } from '../collections';
 import { instantSchema } from '../schemas/fieldSchemas';
 import {
+  BACKUP_COLLECTION_NAMES,
   BACKUP_FORMAT_NAME,
   createBackupRecords,
   MAX_BACKUP_SIZE_MB,
@@ -26,12 +27,12 @@ export class InvalidBackupError extends Error {
   }
 }
 
-/** The fields that every version of the format has. */
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT_NAME), version: z.int().min(1) });
-
+const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT_NAME) });
+const newerVersionSchema = z.object({ version: z.int().gt(FORMAT_VERSION) });
 const contentSchema = z.object({
+  version: z.int().positive(),
   exportedAt: instantSchema,
-  records: z.record(z.string(), z.array(z.unknown())),
+  records: z.partialRecord(z.enum(BACKUP_COLLECTION_NAMES), z.array(z.unknown())),
 });
 
 /** Reads and validates all of `file`. Rejects with an `InvalidBackupError` at the first fault. */
@@ -42,9 +43,9 @@ export async function readBackup(file: PickedFile): Promise<Backup> {
   // `trim` also removes the byte order mark that some editors add.
   const document = parseJson((await file.readText()).trim());
 
-  const header = headerSchema.safeParse(document);
-  if (!header.success) throw new InvalidBackupError({ code: 'foreign' });
-  if (header.data.version > FORMAT_VERSION) throw new InvalidBackupError({ code: 'newer' });
+  if (!formatSchema.safeParse(document).success) throw new InvalidBackupError({ code: 'foreign' });
+  if (newerVersionSchema.safeParse(document).success)
+    throw new InvalidBackupError({ code: 'newer' });
 
   const content = contentSchema.safeParse(document);
   if (!content.success) throw new InvalidBackupError({ code: 'invalidStructure' });

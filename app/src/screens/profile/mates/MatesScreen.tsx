@@ -57,8 +57,8 @@ export function MatesScreen({ navigation }: TabScreenProps<'Mates'>): ReactNode 
         ListHeaderComponent={
           hasMates ? (
             <TextField
-              label="Search"
-              placeholder="Name"
+              label="Search mates"
+              placeholder="Any part of a name"
               value={query}
               onChangeText={setQuery}
               autoCapitalize="words"

@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { BlockingProgress } from '../../../components/backup/BlockingProgress';
 import { useBackupImport } from '../../../components/backup/useBackupImport';
 import { Banner } from '../../../components/Banner';
 import { RowGroup } from '../../../components/RowGroup';
+import { useFileShare } from '../../../hooks/useFileShare';
 import { useServices } from '../../../services/ServicesContext';
 import { createBackupFile } from '../../../stores/backup';
 import { useStores } from '../../../stores/StoresContext';
@@ -14,19 +15,12 @@ const EXPORT_FAILURE_MESSAGE =
 
 export function BackupActions(): ReactNode {
   const stores = useStores();
-  const { clock, files } = useServices();
+  const { clock } = useServices();
   const { importBackup, isWriting, errorMessage } = useBackupImport();
-  const [hasExportFailed, setHasExportFailed] = useState(false);
-
-  async function exportBackup(): Promise<void> {
-    setHasExportFailed(false);
-    try {
-      const { fileName, json } = await createBackupFile(stores, clock.getNow());
-      await files.shareJson(fileName, json);
-    } catch {
-      setHasExportFailed(true);
-    }
-  }
+  const { shareFile: exportBackup, hasFailed: hasExportFailed } = useFileShare(async (files) => {
+    const { fileName, json } = await createBackupFile(stores, clock.getNow());
+    await files.shareJson(fileName, json);
+  });
 
   return (
     <>
@@ -42,7 +36,7 @@ export function BackupActions(): ReactNode {
         <ActionRow
           icon="download"
           title="Import Backup"
-          subtitle="Add what this phone lacks"
+          subtitle="Restore from a saved file"
           onPress={importBackup}
         />
       </RowGroup>
