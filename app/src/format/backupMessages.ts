@@ -39,7 +39,8 @@ const FAULT_MESSAGES = {
   foreign: 'This file is not a Tanteo backup. Choose a file made with Export Backup.',
   truncated: 'This backup is cut short or damaged. Download or export it again.',
   newer: 'This backup was made by a newer version of Tanteo. Update the app, then import it.',
-  invalidStructure: 'The date or the contents of this backup are damaged. Export it again.',
+  invalidStructure:
+    'This backup is damaged: its version, date or layout is not valid. Export it again.',
 };
 
 const SKIPPED_LIVE_MATCH_MESSAGE =
@@ -48,7 +49,7 @@ const SKIPPED_LIVE_MATCH_MESSAGE =
 function describeFault(fault: BackupFault): string {
   if (fault.code !== 'invalidRecord') return FAULT_MESSAGES[fault.code];
   const [noun] = RECORD_NOUNS[fault.collectionName];
-  return `In this backup, ${noun} number ${formatCount(fault.index + 1)} is damaged. Export it again.`;
+  return `This backup is damaged: ${noun} ${formatCount(fault.index + 1)} has no valid "${fault.fieldName}". Export it again.`;
 }
 
 /** Describes a failure to pick, read or validate a backup file. */

@@ -56,15 +56,16 @@ test.each([
 });
 
 test.each([
-  ['fails its schema', buildMate({ id: 'ana', level: 9 })],
-  ['repeats an id', buildMate({ id: 'leo' })],
-])('locates a record that %s', async (_description, mate) => {
+  ['fails its schema', buildMate({ id: 'ana', level: 9 }), 'level'],
+  ['repeats an id', buildMate({ id: 'leo' }), 'id'],
+])('locates a record that %s', async (_description, mate, fieldName) => {
   const text = buildBackupText({ mate: [buildMate({ id: 'leo' }), mate] });
 
   expect(await readFault(text)).toEqual({
     code: 'invalidRecord',
     collectionName: 'mate',
     index: 1,
+    fieldName,
   });
 });
 

@@ -16,7 +16,12 @@ const BYTES_PER_MB = 1_000_000;
 
 export type BackupFault =
   | { code: 'tooLarge' | 'empty' | 'foreign' | 'truncated' | 'newer' | 'invalidStructure' }
-  | { code: 'invalidRecord'; collectionName: BackupCollectionName; index: number };
+  | {
+      code: 'invalidRecord';
+      collectionName: BackupCollectionName;
+      index: number;
+      fieldName: string;
+    };
 
 export class InvalidBackupError extends Error {
   readonly fault: BackupFault;
@@ -75,9 +80,10 @@ function parseRecords<Name extends BackupCollectionName>(
   const parsedIds = new Set<string>();
 
   return values.map((value, index) => {
-    const record = RECORD_SCHEMAS[collectionName].safeParse(value).data;
+    const { data: record, error } = RECORD_SCHEMAS[collectionName].safeParse(value);
     if (!record || parsedIds.has(record.id) || (isSingleton && record.id !== SINGLETON_ID)) {
-      throw new InvalidBackupError({ code: 'invalidRecord', collectionName, index });
+      const fieldName = String(error?.issues[0]?.path[0] ?? 'id');
+      throw new InvalidBackupError({ code: 'invalidRecord', collectionName, index, fieldName });
     }
     parsedIds.add(record.id);
     return record;

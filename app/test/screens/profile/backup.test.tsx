@@ -151,7 +151,7 @@ describe('Import Backup', () => {
     ['is cut short', buildPickedFile(BACKUP_TEXT.slice(0, 400))],
     ['was made by a newer version', buildPickedFile('{"format":"tanteo-backup","version":2}')],
     ['is over the 100 MB limit', { ...BACKUP_FILE, sizeBytes: 100_000_001 }],
-    ['match number 3 is damaged', buildPickedFile(BACKUP_TEXT.replace('"loss"', '"draw"'))],
+    ['match 3 has no valid "result"', buildPickedFile(BACKUP_TEXT.replace('"loss"', '"draw"'))],
     ['could not be opened', { ...BACKUP_FILE, readText: () => Promise.reject(new Error('I/O')) }],
   ])('says "%s" and writes nothing', async (expectedCause, file) => {
     const services = await renderSettings();
