@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
+import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { ProfileCard } from '../../components/player/ProfileCard';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -9,6 +9,33 @@ import { LargeHeader } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useTabNavigation } from '../../navigation/types';
 import { useAccount } from '../../stores/account';
+
+/** The row that opens each route. */
+const MENU_ROWS = {
+  Progress: { icon: 'trophy', title: 'Progress', subtitle: 'Streak, XP and badges' },
+  Journal: { icon: 'book', title: 'Journal', subtitle: 'Tactics and key moments' },
+  GearLocker: { icon: 'bag-handle', title: 'Gear Locker', subtitle: 'Kit and match checklist' },
+  Reminders: { icon: 'alarm', title: 'Reminders', subtitle: 'Matches, training and rest' },
+  Mates: { icon: 'people', title: 'Mates', subtitle: 'Partners and opponents' },
+  MyBookings: { icon: 'calendar', title: 'My Bookings', subtitle: 'Upcoming and past' },
+  Account: { icon: 'person', title: 'Account' },
+  ManagerConsole: { icon: 'business', title: 'Club Manager Console' },
+  Settings: { icon: 'settings', title: 'Settings', subtitle: 'Theme, backup and privacy' },
+} satisfies Record<string, ListRowProps>;
+
+type MenuRowProps = { routeName: keyof typeof MENU_ROWS; subtitle?: string };
+
+function MenuRow({ routeName, ...rowProps }: MenuRowProps): ReactNode {
+  const navigation = useTabNavigation();
+
+  return (
+    <ListRow
+      {...MENU_ROWS[routeName]}
+      {...rowProps}
+      onPress={() => navigation.navigate(routeName)}
+    />
+  );
+}
 
 export function ProfileScreen(): ReactNode {
   const navigation = useTabNavigation();
@@ -29,67 +56,22 @@ export function ProfileScreen(): ReactNode {
       <ProfileCard />
       <SectionHeading title="Your Game" />
       <RowGroup>
-        <ListRow
-          icon="trophy"
-          title="Progress"
-          subtitle="Streak, XP and badges"
-          onPress={() => navigation.navigate('Progress')}
-        />
-        <ListRow
-          icon="book"
-          title="Journal"
-          subtitle="Tactics and key moments"
-          onPress={() => navigation.navigate('Journal')}
-        />
-        <ListRow
-          icon="bag-handle"
-          title="Gear Locker"
-          subtitle="Your kit and match checklist"
-          onPress={() => navigation.navigate('GearLocker')}
-        />
-        <ListRow
-          icon="alarm"
-          title="Reminders"
-          subtitle="Matches, training and rest"
-          onPress={() => navigation.navigate('Reminders')}
-        />
-        <ListRow
-          icon="people"
-          title="Mates"
-          subtitle="Partners and opponents"
-          onPress={() => navigation.navigate('Mates')}
-        />
+        <MenuRow routeName="Progress" />
+        <MenuRow routeName="Journal" />
+        <MenuRow routeName="GearLocker" />
+        <MenuRow routeName="Reminders" />
+        <MenuRow routeName="Mates" />
       </RowGroup>
       <SectionHeading title="At the Club" />
       <RowGroup>
-        <ListRow
-          icon="calendar"
-          title="My Bookings"
-          subtitle="Upcoming and past courts"
-          onPress={() => navigation.navigate('MyBookings')}
-        />
-        <ListRow
-          icon="person"
-          title="Account"
-          subtitle={account?.email ?? 'Only needed to book a court'}
-          onPress={() => navigation.navigate('Account')}
-        />
+        <MenuRow routeName="MyBookings" />
+        <MenuRow routeName="Account" subtitle={account?.email ?? 'Only needed to book a court'} />
         {account?.role === 'manager' && (
-          <ListRow
-            icon="business"
-            title="Club Manager Console"
-            subtitle={account.club?.name}
-            onPress={() => navigation.navigate('ManagerConsole')}
-          />
+          <MenuRow routeName="ManagerConsole" subtitle={account.club?.name} />
         )}
       </RowGroup>
       <RowGroup>
-        <ListRow
-          icon="settings"
-          title="Settings"
-          subtitle="Theme, backup and privacy"
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <MenuRow routeName="Settings" />
       </RowGroup>
     </Screen>
   );
