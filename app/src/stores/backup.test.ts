@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { asyncNoop, range } from 'es-toolkit';
 
 import { createSeason } from '../../../dev/sampleData/createSeason';
 import { buildBackupFile, buildPickedFile } from '../../test/builders/backup';
@@ -10,6 +10,7 @@ import {
 } from '../../test/builders/matches';
 import { buildProfile } from '../../test/builders/players';
 import { buildLog } from '../../test/builders/scoring';
+import { createFakeNotifier } from '../../test/fakes/fakeNotifier';
 import { createSeededStorage } from '../../test/fakes/memoryStorage';
 import { computeMateStats } from '../domain/statistics/mateStats';
 import { computeOverviewStats } from '../domain/statistics/overviewStats';
@@ -44,7 +45,11 @@ async function importRecords(storage, records) {
 async function exportEraseAndImport(storage) {
   const stores = await openStores(storage);
   const { json } = await createBackupFile(stores, NOW);
-  await eraseData(stores, { storage, tokenStore: { clearToken: async () => {} } });
+  await eraseData(stores, {
+    storage,
+    notifier: createFakeNotifier(),
+    tokenStore: { clearToken: asyncNoop },
+  });
   expect(storage.values.size).toBe(0);
   await importFile(await openStores(storage), buildPickedFile(json));
 }

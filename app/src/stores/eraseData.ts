@@ -8,17 +8,19 @@ import type { Stores } from './loadStores';
 const PROFILE_KEY = getRecordKey('profile', SINGLETON_ID);
 
 /**
- * Signs out and removes every stored key, those of unreadable records included. Reload the stores
- * once it resolves, which also cancels the notifications of the removed reminders.
+ * Signs out, cancels the reminders and removes every stored key, those of unreadable records
+ * included. Reload the stores once it resolves.
  */
 export async function eraseData(
   stores: Stores,
-  { storage, tokenStore }: Pick<AppServices, 'storage' | 'tokenStore'>,
+  { notifier, storage, tokenStore }: Pick<AppServices, 'notifier' | 'storage' | 'tokenStore'>,
 ): Promise<void> {
   await clearAccount(stores, tokenStore);
   if (!(await stores.recordStorage.flush())) {
     throw new Error('A pending write failed, and would restore its record after the erase');
   }
+  // Notifications go first: after an exit, one without its record could never be cancelled.
+  await Promise.allSettled(stores.reminder.getAll().map(({ id }) => notifier.cancel(id)));
   // The profile is last, so that an interrupted erase never shows onboarding while records remain.
   await storage.multiRemove(without(await storage.getAllKeys(), PROFILE_KEY));
   await storage.multiRemove([PROFILE_KEY]);

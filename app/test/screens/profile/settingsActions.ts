@@ -1,16 +1,6 @@
 import { renderApp } from '../../renderApp';
 import { openTab, pressButton } from '../../userActions';
 
-export const WEEKLY_REMINDER = {
-  id: 'reminder-1',
-  kind: 'training',
-  fireAt: '2027-01-09T18:00:00.000Z',
-  repeat: 'weekly',
-  leadMin: 0,
-  bookingId: null,
-  matchId: null,
-};
-
 export async function openSettings() {
   await openTab('Profile');
   await pressButton(/^Settings/);
