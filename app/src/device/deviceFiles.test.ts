@@ -17,9 +17,23 @@ jest.mock('expo-print', () => ({
 }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: class {
+  Directory: class {
     constructor(...segments) {
       this.uri = segments.join('/');
+      this.fileUris = [...mockContentsByUri.keys()].filter((uri) => uri.startsWith(this.uri));
+      this.exists = this.fileUris.length > 0;
+    }
+    create(options) {
+      if (this.exists && !options?.idempotent) throw new Error('Directory already exists');
+    }
+    delete() {
+      if (!this.exists) throw new Error('Directory does not exist');
+      this.fileUris.forEach((uri) => mockContentsByUri.delete(uri));
+    }
+  },
+  File: class {
+    constructor(...segments) {
+      this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
       this.size = mockContentsByUri.get(this.uri)?.length ?? 0;
     }
     write(content, options) {
@@ -33,6 +47,7 @@ jest.mock('expo-file-system', () => ({
         throw new Error('Destination already exists');
       }
       mockContentsByUri.set(destination.uri, mockContentsByUri.get(this.uri));
+      mockContentsByUri.delete(this.uri);
     }
   },
 }));
@@ -60,7 +75,7 @@ test('shares the latest PDF when its file name was used before', async () => {
   await deviceFiles.sharePdf('report.pdf', 'second');
 
   expect(getSharedFile()).toEqual({
-    uri: 'file:///cache/report.pdf',
+    uri: 'file:///cache/Shared/report.pdf',
     mimeType: 'application/pdf',
     content: 'PDF of second',
   });
@@ -70,7 +85,7 @@ test('shares JSON as a named file', async () => {
   await deviceFiles.shareJson('backup.json', '{}');
 
   expect(getSharedFile()).toEqual({
-    uri: 'file:///cache/backup.json',
+    uri: 'file:///cache/Shared/backup.json',
     mimeType: 'application/json',
     content: '{}',
   });
@@ -80,15 +95,15 @@ test('shares a captured view as a PNG file', async () => {
   await deviceFiles.shareViewImage('result.png', { current: {} });
 
   expect(getSharedFile()).toEqual({
-    uri: 'file:///cache/result.png',
+    uri: 'file:///cache/Shared/result.png',
     mimeType: 'image/png',
     content: 'PNG bytes',
   });
 });
 
 test('gives the size and the text of a picked file', async () => {
-  mockContentsByUri.set('file:///cache/7c1e', '{"a":1}');
-  const assets = [{ name: 'backup.json', uri: 'file:///cache/7c1e' }];
+  mockContentsByUri.set('file:///cache/DocumentPicker/7c1e', '{"a":1}');
+  const assets = [{ name: 'backup.json', uri: 'file:///cache/DocumentPicker/7c1e' }];
   getDocumentAsync.mockResolvedValue({ canceled: false, assets });
 
   const file = await deviceFiles.pickFile();
@@ -100,4 +115,17 @@ test('gives no file when the picker is dismissed', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await deviceFiles.pickFile()).toBeNull();
+});
+
+test('deletes the copies of shared and picked files', async () => {
+  mockContentsByUri.set('file:///cache/DocumentPicker/7c1e', '{}');
+  await deviceFiles.sharePdf('report.pdf', '<p>');
+
+  deviceFiles.deleteCopies();
+
+  expect(mockContentsByUri.size).toBe(0);
+});
+
+test('has nothing to delete before a file is shared or picked', () => {
+  expect(deviceFiles.deleteCopies).not.toThrow();
 });

@@ -55,6 +55,8 @@ export type FileExchange = {
   shareViewImage(fileName: string, viewRef: RefObject<View | null>): Promise<void>;
   /** Resolves to `null` when the picker is dismissed. */
   pickFile(): Promise<PickedFile | null>;
+  /** Deletes the app's own copies of the files that were shared or picked. */
+  deleteCopies(): void;
 };
 
 export type ConfirmOptions = {

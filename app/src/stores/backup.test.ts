@@ -47,6 +47,7 @@ async function exportEraseAndImport(storage) {
   const { json } = await createBackupFile(stores, NOW);
   await eraseData(stores, {
     storage,
+    files: { deleteCopies: jest.fn() },
     notifier: createFakeNotifier(),
     tokenStore: { clearToken: asyncNoop },
   });

@@ -13,7 +13,12 @@ const PROFILE_KEY = getRecordKey('profile', SINGLETON_ID);
  */
 export async function eraseData(
   stores: Stores,
-  { notifier, storage, tokenStore }: Pick<AppServices, 'notifier' | 'storage' | 'tokenStore'>,
+  {
+    files,
+    notifier,
+    storage,
+    tokenStore,
+  }: Pick<AppServices, 'files' | 'notifier' | 'storage' | 'tokenStore'>,
 ): Promise<void> {
   await clearAccount(stores, tokenStore);
   if (!(await stores.recordStorage.flush())) {
@@ -21,6 +26,7 @@ export async function eraseData(
   }
   // Notifications go first: after an exit, one without its record could never be cancelled.
   await Promise.allSettled(stores.reminder.getAll().map(({ id }) => notifier.cancel(id)));
+  files.deleteCopies();
   // The profile is last, so that an interrupted erase never shows onboarding while records remain.
   await storage.multiRemove(without(await storage.getAllKeys(), PROFILE_KEY));
   await storage.multiRemove([PROFILE_KEY]);

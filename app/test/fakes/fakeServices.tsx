@@ -76,6 +76,7 @@ export function createFakeServices() {
       shareJson: jest.fn().mockResolvedValue(undefined),
       shareViewImage: jest.fn().mockResolvedValue(undefined),
       pickFile: jest.fn().mockResolvedValue(null),
+      deleteCopies: jest.fn(),
     },
     dialogs: { confirm: jest.fn().mockResolvedValue(true) },
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },

@@ -1,5 +1,5 @@
 import type { FileExchange, PickedFile } from '@tanteo/app/src/services/types';
-import { invariant } from 'es-toolkit';
+import { invariant, noop } from 'es-toolkit';
 import { captureRef } from 'react-native-view-shot';
 
 function downloadUrl(fileName: string, url: string): void {
@@ -31,4 +31,5 @@ export const browserFiles: FileExchange = {
     downloadUrl(fileName, await captureRef(viewRef.current, { result: 'data-uri' }));
   },
   pickFile,
+  deleteCopies: noop,
 };

@@ -79,6 +79,14 @@ describe('Erase All Data', () => {
     expect([...storage.values.keys()]).toEqual(['formatVersion']);
   });
 
+  test('deletes the cached copies of backups', async () => {
+    const { files } = await renderSettings();
+
+    await pressErase();
+
+    expect(files.deleteCopies).toHaveBeenCalledTimes(1);
+  });
+
   test('removes the session token', async () => {
     const { tokenStore } = await renderSettings({ tokenStore: createFakeTokenStore('token') });
 
