@@ -7,7 +7,7 @@ import { listWeekDates } from './monthGrid';
 import { collectActiveDays } from './sessions';
 import { computeStreak, type Streak } from './streak';
 import { BADGE_CODES, type EarnedBadge, type ProgressRecords, type SessionKind } from './types';
-import { listXpEvents, sumXp } from './xp';
+import { computeTotalXp } from './xp';
 
 const RECENT_MATCH_COUNT = 3;
 
@@ -38,7 +38,7 @@ export function computeHomeFigures(
   return {
     streak: computeStreak(activeDays, today),
     weekDays: listWeekDates(today).map((date) => ({ date, kind: activeDays.get(date) ?? null })),
-    levelProgress: computeLevelProgress(sumXp(listXpEvents(records))),
+    levelProgress: computeLevelProgress(computeTotalXp(records)),
     lastBadge,
     recentMatches: orderBy(records.matches, ['startAt'], ['desc']).slice(0, RECENT_MATCH_COUNT),
   };

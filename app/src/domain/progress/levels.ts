@@ -1,7 +1,7 @@
 import type { LocalDate } from '../calendar/localDate';
 import type { CompletedMatch } from '../matches/types';
 import type { ProgressRecords } from './types';
-import { getMatchXp, listXpEvents, sumXp, type XpEvent } from './xp';
+import { computeTotalXp, getMatchXp, type XpEvent } from './xp';
 
 const MILESTONE_LEVELS = [1, 5, 10, 15, 20, 30];
 
@@ -50,7 +50,7 @@ function findReachedDate(events: XpEvent[], requiredXp: number): LocalDate | nul
 /** `records` must include `match`. */
 export function computeMatchReward(records: ProgressRecords, match: CompletedMatch): MatchReward {
   const gainedXp = getMatchXp(match);
-  const levelProgress = computeLevelProgress(sumXp(listXpEvents(records)));
+  const levelProgress = computeLevelProgress(computeTotalXp(records));
   const previousLevel = computeLevelProgress(levelProgress.totalXp - gainedXp).level;
   return { gainedXp, levelProgress, isLevelUp: levelProgress.level > previousLevel };
 }

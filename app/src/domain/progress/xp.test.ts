@@ -5,25 +5,25 @@ import {
   buildTrainingStreak,
 } from '../../../test/builders/progress';
 import { createLoggedSession } from './sessions';
-import { listXpEvents, listXpMonths, sumXp } from './xp';
-
-function computeTotalXp(records) {
-  return sumXp(listXpEvents(buildProgressRecords(records)));
-}
+import { computeTotalXp, listXpMonths } from './xp';
 
 test.each([
   ['win', 75],
   ['loss', 50],
   ['none', 50],
 ])('gives a match with the result %s %i XP', (result, expectedXp) => {
-  expect(computeTotalXp({ matches: [buildCompletedMatch({ result })] })).toBe(expectedXp);
+  const records = buildProgressRecords({ matches: [buildCompletedMatch({ result })] });
+
+  expect(computeTotalXp(records)).toBe(expectedXp);
 });
 
 test.each([
   ['training', 30],
   ['recovery', 10],
 ])('gives a %s session %i XP', (kind, expectedXp) => {
-  expect(computeTotalXp({ sessions: [createLoggedSession(kind, '2027-01-05')] })).toBe(expectedXp);
+  const records = buildProgressRecords({ sessions: [createLoggedSession(kind, '2027-01-05')] });
+
+  expect(computeTotalXp(records)).toBe(expectedXp);
 });
 
 test('gives journal XP once for each day on which an entry was created', () => {
@@ -33,7 +33,7 @@ test('gives journal XP once for each day on which an entry was created', () => {
     buildJournalEntry({ id: 'entry-3', createdDate: '2027-01-05' }),
   ];
 
-  expect(computeTotalXp({ journalEntries })).toBe(20);
+  expect(computeTotalXp(buildProgressRecords({ journalEntries }))).toBe(20);
 });
 
 test('groups the XP log by month, newest first', () => {

@@ -23,7 +23,15 @@ export function createSessionEvent({ id, date, kind }: LoggedSession): XpEvent {
 }
 
 /** Returns everything that earned XP, oldest first. */
-export function listXpEvents({ matches, sessions, journalEntries }: ProgressRecords): XpEvent[] {
+export function listXpEvents(records: ProgressRecords): XpEvent[] {
+  return sortBy(createXpEvents(records), ['date']);
+}
+
+export function computeTotalXp(records: ProgressRecords): number {
+  return sumXp(createXpEvents(records));
+}
+
+function createXpEvents({ matches, sessions, journalEntries }: ProgressRecords): XpEvent[] {
   const matchEvents = matches.map((match): XpEvent => ({
     id: match.id,
     date: match.playedDate,
@@ -39,7 +47,7 @@ export function listXpEvents({ matches, sessions, journalEntries }: ProgressReco
       points: XP_POINTS.journal,
     }),
   );
-  return sortBy([...matchEvents, ...sessions.map(createSessionEvent), ...journalEvents], ['date']);
+  return [...matchEvents, ...sessions.map(createSessionEvent), ...journalEvents];
 }
 
 export function sumXp(events: XpEvent[]): number {
