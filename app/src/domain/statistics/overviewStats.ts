@@ -2,6 +2,7 @@ import type { CompletedMatch } from '../matches/types';
 import { computeSkillHistory } from '../skill/skillHistory';
 import { getSkillLevel, type SkillLevel } from '../skill/skillLevel';
 import { findInsights, type Insight } from './insights';
+import { listScoredSummaries } from './pointStats';
 import { computeRecords, type PersonalRecords } from './records';
 import {
   computeWinRate,
@@ -31,6 +32,8 @@ export type OverviewStats = {
   totals: PeriodTotals;
   /** Every ratio is `null` for all time. */
   previousTotals: PeriodTotals;
+  /** The matches that `totals.pointsWon` covers. */
+  scoredMatchCount: number;
   latestResults: LatestResult[];
   currentWinStreak: number;
   /** From all matches whatever the filter. Its change is over the period. */
@@ -47,6 +50,7 @@ export function computeOverviewStats(scope: StatsScope): OverviewStats {
   return {
     totals: computePeriodTotals(matches),
     previousTotals: computePeriodTotals(scope.previousMatches),
+    scoredMatchCount: listScoredSummaries(matches).length,
     latestResults: listLatestResults(matches),
     currentWinStreak: countCurrentWinStreak(matches),
     skill: getSkillLevel(computeSkillHistory(history), history.matches.length, scope.startDate),

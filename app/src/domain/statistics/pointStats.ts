@@ -1,5 +1,6 @@
+import type { CompletedMatch } from '../matches/types';
 import { SET_INDEXES } from '../scoring/score';
-import type { PointCounts } from './matchSummary';
+import type { MatchSummary, PointCounts } from './matchSummary';
 import { listSummaries } from './playerHistory';
 import type { StatsScope } from './statsScope';
 import { sumRate, type Rate } from './winCount';
@@ -14,9 +15,14 @@ export type PointStats = Record<keyof PointCounts, Rate> & {
   serveMatchCount: number;
 };
 
+/** Returns the summaries that have at least one point. */
+export function listScoredSummaries(matches: CompletedMatch[]): MatchSummary[] {
+  return listSummaries(matches).filter((summary) => summary.points.totalCount > 0);
+}
+
 /** Computes the Points tab. */
 export function computePointStats({ matches }: Pick<StatsScope, 'matches'>): PointStats {
-  const summaries = listSummaries(matches).filter((summary) => summary.points.totalCount > 0);
+  const summaries = listScoredSummaries(matches);
   const rateCount = (key: keyof PointCounts): Rate => sumRate(summaries, (summary) => summary[key]);
   return {
     points: rateCount('points'),

@@ -70,3 +70,12 @@ test('names no record for a first match', () => {
 test('names no record for a backdated match that only equals one', () => {
   expect(findNewRecords(buildHistory(buildMatchSeries('WLW')), 'match-1')).toEqual([]);
 });
+
+test('names no record for a match that is longer by a few seconds', () => {
+  const matches = [
+    ...buildMatchSeries('L', { id: 'first', summary: buildSummary({ durationMs: 5_400_000 }) }),
+    ...buildMatchSeries('L', { id: 'second', summary: buildSummary({ durationMs: 5_410_000 }) }),
+  ];
+
+  expect(findNewRecords(buildHistory(matches), 'second')).toEqual([]);
+});

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { LocalDate } from '../calendar/localDate';
 import type { CompletedMatch } from '../matches/types';
 import { countGames } from '../scoring/matchSets';
@@ -28,7 +30,7 @@ export function computeRecords(matches: CompletedMatch[]): PersonalRecords {
     largestComeback: findRecord(matches, (match) => match.summary?.largestComeback),
     longestPointRun: findRecord(matches, (match) => match.summary?.longestPointRun),
     mostWinners: findRecord(matches, (match) => match.summary?.accuracy.wonCount),
-    longestMatch: findRecord(matches, (match) => match.summary?.durationMs),
+    longestMatch: findRecord(matches, getRoundedDurationMs),
   };
 }
 
@@ -54,6 +56,11 @@ function findRecord(
     if (value <= (record?.value ?? 0)) return record;
     return { value, matchId: match.id, playedDate: match.playedDate };
   }, null);
+}
+
+/** Rounds to the minutes that are shown, so that a new record never reads the same as the old. */
+function getRoundedDurationMs({ summary }: CompletedMatch): number {
+  return Math.round((summary?.durationMs ?? 0) / millisecondsInMinute) * millisecondsInMinute;
 }
 
 /** Returns the length of the win streak after each match. */

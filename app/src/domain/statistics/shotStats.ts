@@ -1,6 +1,7 @@
 import { computeShotPatterns, type ShotPatterns } from './shotPatterns';
 import { rankShotTypes, type ShotRanking } from './shotRanking';
 import {
+  computeAccuracy,
   computeShotTypeStats,
   hasShotTags,
   sumShotCounts,
@@ -8,10 +9,12 @@ import {
   type ShotTypeStats,
 } from './shotTypeStats';
 import type { StatsScope } from './statsScope';
+import type { Rate } from './winCount';
 
 export type ShotStats = ShotRanking & {
   taggedMatchCount: number;
   totals: ShotTotals;
+  previousAccuracy: Rate;
   /** Every type, in the order of `SHOT_TYPES`. */
   shotTypes: ShotTypeStats[];
   /** The same for the previous period, or `null` if no type has an accuracy there. */
@@ -27,6 +30,7 @@ export function computeShotStats({ matches, previousMatches }: StatsScope): Shot
   return {
     taggedMatchCount: matches.filter(hasShotTags).length,
     totals: sumShotCounts(shotTypes),
+    previousAccuracy: computeAccuracy(previousMatches),
     shotTypes,
     previousShotTypes: hasPreviousAccuracy ? previousShotTypes : null,
     patterns: computeShotPatterns(matches),

@@ -44,7 +44,7 @@ describe('Shots', () => {
     expect(screen.getByLabelText('Backhand share: 52%, 13 of 25 shots')).toBeOnTheScreen();
   });
 
-  test('adds the previous period to the legend of the radar', async () => {
+  test('compares accuracy with the previous period', async () => {
     await openStats(
       [taggedMatch, { ...taggedMatch, id: 'earlier', playedDate: '2026-11-20' }],
       'Shots',
@@ -52,6 +52,7 @@ describe('Shots', () => {
 
     await choosePeriod('Last 30 days');
 
+    expect(screen.getByText('Level with 55% (12 of 22) the 30 days before')).toBeOnTheScreen();
     expect(screen.getByText('The 30 days before')).toBeOnTheScreen();
   });
 
@@ -112,6 +113,12 @@ describe('Points', () => {
 
     expect(screen.getByText('Covers 1 of 2 matches')).toBeOnTheScreen();
     expect(screen.getAllByText(/^Covers 0 of 2 matches/)).toHaveLength(2);
+  });
+
+  test('says on Overview how many matches the points tile covers', async () => {
+    await openStats([buildScoredMatch(pointWinners), RESULT_ONLY_MATCH]);
+
+    expect(screen.getByText('Points come from the 1 match scored live.')).toBeOnTheScreen();
   });
 
   test('asks for live scoring when every match was entered by result', async () => {

@@ -53,8 +53,9 @@ export function RecordsCard({
             <ListRow
               key={kind}
               leading={icon}
-              title={MISSING_VALUE}
-              subtitle={`${title} · ${requirement}`}
+              title={title}
+              subtitle={requirement}
+              value={MISSING_VALUE}
             />
           );
         })}

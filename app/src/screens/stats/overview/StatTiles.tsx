@@ -7,7 +7,6 @@ import { Column, Row } from '../../../components/Layout';
 import { ChangeArrow } from '../../../components/stats/ChangeText';
 import type { SkillLevel } from '../../../domain/skill/skillLevel';
 import type { OverviewStats } from '../../../domain/statistics/overviewStats';
-import { listSummaries } from '../../../domain/statistics/playerHistory';
 import { formatLevel, formatPercent, formatQuantity, MISSING_VALUE } from '../../../format/numbers';
 import {
   describeChange,
@@ -30,7 +29,7 @@ type StatTilesProps = ScopeProps & { stats: OverviewStats; onOpenTab: (tab: Tile
 
 export function StatTiles({ scope, stats, onOpenTab }: StatTilesProps): ReactNode {
   const navigation = useTabNavigation();
-  const scoredMatchCount = listSummaries(scope.matches).length;
+  const { scoredMatchCount } = stats;
   const isPartlyScored = scoredMatchCount > 0 && scoredMatchCount < stats.totals.matchCount;
 
   function describeTotal(key: 'accuracy' | 'pointsWon', unit: CaseUnit): TileContent {
@@ -63,7 +62,7 @@ export function StatTiles({ scope, stats, onOpenTab }: StatTilesProps): ReactNod
       </Row>
       {isPartlyScored && (
         <AppText variant="footnote" color="secondaryText" align="center">
-          Shots and points come from the {formatCases(scoredMatchCount, 'match')} scored live.
+          Points come from the {formatCases(scoredMatchCount, 'match')} scored live.
         </AppText>
       )}
     </Column>

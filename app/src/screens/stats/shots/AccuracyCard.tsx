@@ -8,7 +8,6 @@ import { ChangeText } from '../../../components/stats/ChangeText';
 import { StatCard } from '../../../components/stats/StatCard';
 import { PERIOD_LABELS, PERIOD_LENGTH_LABELS } from '../../../domain/statistics/period';
 import type { ShotStats } from '../../../domain/statistics/shotStats';
-import { computeAccuracy } from '../../../domain/statistics/shotTypeStats';
 import { MIN_SAMPLE_SIZE } from '../../../domain/statistics/winCount';
 import { SHOT_TYPE_LABELS } from '../../../format/shotLabels';
 import { formatPercent } from '../../../format/numbers';
@@ -53,9 +52,7 @@ export function AccuracyCard({ scope, stats }: ScopeProps & { stats: ShotStats }
             </AppText>
           </Column>
         </Row>
-        <ChangeText
-          change={describeChange(totals.accuracy, computeAccuracy(scope.previousMatches), period)}
-        />
+        <ChangeText change={describeChange(totals.accuracy, stats.previousAccuracy, period)} />
       </Column>
       <RadarChart axes={axes} summary={`Accuracy by shot: ${axisTexts.join(', ')}`} />
       <Legend entries={legend} />
