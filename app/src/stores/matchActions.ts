@@ -11,6 +11,7 @@ import type { MatchForm } from '../domain/matches/matchForm';
 import type { Match } from '../domain/matches/types';
 import type { MatchLog } from '../domain/scoring/types';
 import type { Stores } from './loadStores';
+import { moveMatchReminders } from './reminders';
 
 /** Resolves to `null` if the match has no readable log. Rejects if storage fails. */
 export function readMatchLog(stores: Stores, matchId: string): Promise<MatchLog | null> {
@@ -44,6 +45,7 @@ export function saveMatch(stores: Stores, matchId: string, form: MatchForm, now:
   // The first point can be scored while the editor is open.
   const format = applyFormatLock(match.format, changes.format, readFormatLock(stores, match));
   stores.match.save(editMatch(match, { ...changes, format }, stores.mate.getAll()));
+  moveMatchReminders(stores, match, startAt);
 }
 
 export function saveResult(stores: Stores, match: Match, enteredResult: EnteredResult): void {

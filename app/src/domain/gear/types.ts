@@ -11,7 +11,8 @@ export type GearItem = {
   notes: string;
 };
 
-export type ChecklistItem = { id: string; label: string; order: number };
+/** A removed item keeps its record, so that a default item does not reappear. */
+export type ChecklistItem = { id: string; label: string; order: number; isDeleted: boolean };
 
 /** The ticks of one match. `id` is the match's id. */
 export type MatchChecklist = { id: string; checkedItemIds: string[] };

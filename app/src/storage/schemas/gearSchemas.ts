@@ -20,6 +20,7 @@ export const checklistItemSchema: z.ZodType<ChecklistItem> = z.object({
   id: recordIdSchema,
   label: z.string(),
   order: z.number(),
+  isDeleted: z.boolean(),
 });
 
 export const matchChecklistSchema: z.ZodType<MatchChecklist> = z.object({

@@ -1,14 +1,24 @@
+import { localTimeSchema } from '@tanteo/contract';
+import { minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-import { REMINDER_KINDS, REMINDER_REPEATS, type Reminder } from '../../domain/reminders/types';
+import { REMINDER_KINDS, type Reminder } from '../../domain/reminders/types';
 import { instantSchema, recordIdSchema } from './fieldSchemas';
 
-export const reminderSchema: z.ZodType<Reminder> = z.object({
+const detailsSchema = z.object({
   id: recordIdSchema,
   kind: z.enum(REMINDER_KINDS),
-  fireAt: instantSchema,
-  repeat: z.enum(REMINDER_REPEATS),
-  leadMin: z.int().nonnegative(),
+  leadMin: z.int().min(0).max(minutesInDay),
   bookingId: recordIdSchema.nullable(),
   matchId: recordIdSchema.nullable(),
 });
+
+export const reminderSchema: z.ZodType<Reminder> = z.discriminatedUnion('repeat', [
+  detailsSchema.extend({ repeat: z.literal('none'), fireAt: instantSchema }),
+  detailsSchema.extend({ repeat: z.literal('daily'), clockTime: localTimeSchema }),
+  detailsSchema.extend({
+    repeat: z.literal('weekly'),
+    weekday: z.int().min(0).max(6),
+    clockTime: localTimeSchema,
+  }),
+]);

@@ -72,11 +72,10 @@ describe('a planned match', () => {
   test('counts the ticks of the items that are still on the checklist', async () => {
     await renderMatchDetail({
       match: [match],
-      checklistItem: ['Racket', 'Water'].map((label, order) => ({ id: label, label, order })),
-      matchChecklist: [{ id: match.id, checkedItemIds: ['Racket', 'Deleted item'] }],
+      matchChecklist: [{ id: match.id, checkedItemIds: ['default-racket', 'deleted-item'] }],
     });
 
-    expect(screen.getByRole('button', { name: 'Checklist, 1 of 2 ticked' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Checklist, 1 of 6 ticked' })).toBeOnTheScreen();
   });
 });
 

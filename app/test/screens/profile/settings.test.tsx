@@ -2,20 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { buildBooking, buildBookingRecords } from '../../builders/bookings';
 import { buildCompletedMatch } from '../../builders/matches';
+import { buildReminder } from '../../builders/reminders';
 import { createFakeTokenStore } from '../../fakes/fakeServices';
 import { readStoredRecords, restartApp } from '../../renderApp';
 import { pressButton, pressByRole } from '../../userActions';
 import { failWrites, openSettings, renderSettings } from './settingsActions';
-
-const WEEKLY_REMINDER = {
-  id: 'reminder-1',
-  kind: 'training',
-  fireAt: '2027-01-09T18:00:00.000Z',
-  repeat: 'weekly',
-  leadMin: 0,
-  bookingId: null,
-  matchId: null,
-};
 
 test('shows the version', async () => {
   await renderSettings();
@@ -96,8 +87,8 @@ describe('Erase All Data', () => {
   });
 
   test('cancels the notifications of reminders', async () => {
-    const { notifier } = await renderSettings({ records: { reminder: [WEEKLY_REMINDER] } });
-    await notifier.schedule('reminder-1', new Date(WEEKLY_REMINDER.fireAt), 'Training', 'weekly');
+    const { notifier } = await renderSettings({ records: { reminder: [buildReminder()] } });
+    expect(notifier.scheduledById.size).toBe(1);
 
     await pressErase();
 

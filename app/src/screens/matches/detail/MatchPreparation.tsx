@@ -1,16 +1,14 @@
-import { subMinutes } from 'date-fns';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
-import { toLocalDate } from '../../../domain/calendar/localDate';
 import type { LiveMatch, PlannedMatch } from '../../../domain/matches/types';
-import type { Reminder } from '../../../domain/reminders/types';
-import { formatRelativeDay } from '../../../format/dates';
+import { formatNotificationTime } from '../../../format/reminderLabels';
 import { useToday } from '../../../hooks/useClock';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { useTabNavigation } from '../../../navigation/types';
-import { useRecord, useRecords } from '../../../stores/StoresContext';
+import { useMatchChecklist } from '../../../stores/checklist';
+import { useRecords } from '../../../stores/StoresContext';
 
 export function MatchPreparation({ match }: { match: PlannedMatch | LiveMatch }): ReactNode {
   return (
@@ -23,9 +21,8 @@ export function MatchPreparation({ match }: { match: PlannedMatch | LiveMatch })
 
 function ChecklistRow({ matchId }: { matchId: string }): ReactNode {
   const navigation = useTabNavigation();
-  const items = useRecords('checklistItem');
-  const checklist = useRecord('matchChecklist', matchId);
-  const checkedCount = items.filter(({ id }) => checklist?.checkedItemIds.includes(id)).length;
+  const { items, checkedItemIds } = useMatchChecklist(matchId);
+  const checkedCount = checkedItemIds.length;
 
   return (
     <ListRow
@@ -40,23 +37,18 @@ function ChecklistRow({ matchId }: { matchId: string }): ReactNode {
 function ReminderRow({ match }: { match: PlannedMatch }): ReactNode {
   const navigation = useTabNavigation();
   const today = useToday();
-  const { formatTime } = useTimeFormat();
+  const { formatClockTime } = useTimeFormat();
   const reminder = useRecords('reminder').find(
     ({ matchId, bookingId }) =>
       matchId === match.id || (bookingId !== null && bookingId === match.bookingId),
   );
   const editorParams = reminder ? { reminderId: reminder.id } : { matchId: match.id };
 
-  function formatNotificationTime({ fireAt, leadMin }: Reminder): string {
-    const time = subMinutes(fireAt, leadMin);
-    return `${formatRelativeDay(toLocalDate(time), today)} at ${formatTime(time)}`;
-  }
-
   return (
     <ListRow
       icon="notifications-outline"
       title="Reminder"
-      subtitle={reminder ? formatNotificationTime(reminder) : 'Not set'}
+      subtitle={reminder ? formatNotificationTime(reminder, today, formatClockTime) : 'Not set'}
       onPress={() => navigation.navigate('ReminderEditor', editorParams)}
     />
   );

@@ -1,8 +1,90 @@
 import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
 
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { SegmentedField } from '../../../components/form/SegmentedField';
+import { SelectField } from '../../../components/form/SelectField';
+import { Column, Row } from '../../../components/Layout';
+import { createOptions } from '../../../components/option';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { LEAD_TIMES_MIN } from '../../../domain/reminders/reminderForm';
+import { REMINDER_REPEATS } from '../../../domain/reminders/types';
+import { formatLeadTime, REMINDER_REPEAT_LABELS } from '../../../format/reminderLabels';
+import type { TabScreenProps } from '../../../navigation/types';
+import { spacing } from '../../../theme/tokens';
+import { KindField } from './KindField';
+import { LinkPill } from './LinkPill';
+import { NotificationBanner } from './NotificationBanner';
+import { NotificationPreview } from './NotificationPreview';
+import { ScheduleFields } from './ScheduleFields';
+import { useReminderEditor } from './useReminderEditor';
 
-export function ReminderEditorScreen(): ReactNode {
-  return <Screen header={<ScreenHeader title="ReminderEditor" />}>{null}</Screen>;
+const REPEAT_OPTIONS = createOptions(REMINDER_REPEATS, REMINDER_REPEAT_LABELS);
+const LEAD_TIME_OPTIONS = LEAD_TIMES_MIN.map((value) => ({ value, label: formatLeadTime(value) }));
+
+export function ReminderEditorScreen({ route }: TabScreenProps<'ReminderEditor'>): ReactNode {
+  const { control, link, errorMessage, saveReminder, deleteReminder } = useReminderEditor(
+    route.params,
+  );
+  const isNewReminder = route.params?.reminderId === undefined;
+  const isLinked = link.matchId !== null || link.bookingId !== null;
+
+  return (
+    <Screen
+      header={<ScreenHeader title={isNewReminder ? 'New Reminder' : 'Edit Reminder'} />}
+      footer={
+        <>
+          {errorMessage ? <Banner tone="danger" message={errorMessage} /> : <NotificationBanner />}
+          <Button label="Save Reminder" onPress={saveReminder} />
+        </>
+      }
+    >
+      <Column gap={spacing.md}>
+        {isLinked && (
+          <Row>
+            <LinkPill link={link} />
+          </Row>
+        )}
+        <KindField control={control} />
+        {!isLinked && (
+          <Controller
+            control={control}
+            name="repeat"
+            render={({ field: { value, onChange } }) => (
+              <SegmentedField
+                label="Repeat"
+                options={REPEAT_OPTIONS}
+                value={value}
+                onChange={onChange}
+              />
+            )}
+          />
+        )}
+        <ScheduleFields control={control} />
+        <Controller
+          control={control}
+          name="leadMin"
+          render={({ field: { value, onChange } }) => (
+            <SelectField
+              label="Notify me"
+              options={LEAD_TIME_OPTIONS}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
+        <NotificationPreview control={control} />
+        {!isNewReminder && (
+          <Button
+            variant="danger"
+            icon="trash-outline"
+            label="Delete Reminder"
+            onPress={deleteReminder}
+          />
+        )}
+      </Column>
+    </Screen>
+  );
 }

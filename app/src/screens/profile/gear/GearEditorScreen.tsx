@@ -1,0 +1,114 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import { Button } from '../../../components/Button';
+import { ChipGroup } from '../../../components/Chip';
+import { Field } from '../../../components/form/Field';
+import { FormTextField } from '../../../components/form/TextField';
+import { Column } from '../../../components/Layout';
+import { createOptions } from '../../../components/option';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useShowToast } from '../../../components/Toast';
+import { createGearFormSchema, EMPTY_GEAR_FORM_VALUES } from '../../../domain/gear/gearItems';
+import { GEAR_CATEGORIES, type GearItem } from '../../../domain/gear/types';
+import { GEAR_CATEGORY_LABELS } from '../../../format/gearLabels';
+import { useToday } from '../../../hooks/useClock';
+import { useLeaveGuard } from '../../../hooks/useUnsavedChanges';
+import type { TabScreenProps } from '../../../navigation/types';
+import { useServices } from '../../../services/ServicesContext';
+import { useRecord, useStores } from '../../../stores/StoresContext';
+import { spacing } from '../../../theme/tokens';
+import { PurchaseDateField } from './PurchaseDateField';
+
+const CATEGORY_OPTIONS = createOptions(GEAR_CATEGORIES, GEAR_CATEGORY_LABELS);
+
+export function GearEditorScreen({ navigation, route }: TabScreenProps<'GearEditor'>): ReactNode {
+  const stores = useStores();
+  const showToast = useShowToast();
+  const today = useToday();
+  const { createId } = useServices();
+  const [itemId] = useState(() => route.params?.itemId ?? createId());
+  const item = useRecord('gearItem', route.params?.itemId);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(createGearFormSchema(today)),
+    defaultValues: item ?? EMPTY_GEAR_FORM_VALUES,
+  });
+  const { allowLeaving } = useLeaveGuard(formState.isDirty);
+
+  function closeEditor(): void {
+    allowLeaving();
+    // A second press can arrive while the screen slides away.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const handleSave = handleSubmit((details) => {
+    stores.gearItem.save({ id: itemId, ...details });
+    closeEditor();
+  });
+
+  function handleDelete(savedItem: GearItem): void {
+    stores.gearItem.remove(savedItem.id);
+    showToast({
+      message: `${savedItem.name} deleted`,
+      onUndo: () => stores.gearItem.save(savedItem),
+    });
+    closeEditor();
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={route.params ? 'Edit Gear' : 'New Gear'} />}
+      footer={<Button label="Save" onPress={handleSave} />}
+    >
+      <Column gap={spacing.md}>
+        <Controller
+          control={control}
+          name="category"
+          render={({ field: { value, onChange } }) => (
+            <Field label="Category">
+              <ChipGroup
+                label="Category"
+                options={CATEGORY_OPTIONS}
+                value={value}
+                onChange={onChange}
+              />
+            </Field>
+          )}
+        />
+        <FormTextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Brand and model"
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+        <Controller
+          control={control}
+          name="purchasedDate"
+          render={({ field: { value, onChange }, fieldState: { error } }) => (
+            <PurchaseDateField value={value} errorMessage={error?.message} onChange={onChange} />
+          )}
+        />
+        <FormTextField
+          control={control}
+          name="notes"
+          label="Notes (optional)"
+          placeholder="Weight, size, grip, how it plays"
+          multiline
+        />
+        {item && (
+          <Button
+            variant="danger"
+            icon="trash-outline"
+            label="Delete Gear"
+            onPress={() => handleDelete(item)}
+          />
+        )}
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { isEqual, Mutex, partition } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { groupReminders, selectRemindersToSchedule } from '../domain/reminders/reminderLists';
+import { getTriggerTime } from '../domain/reminders/schedule';
+import type { Reminder } from '../domain/reminders/types';
+import { formatClockTime } from '../format/dates';
+import { formatNotificationTitle } from '../format/reminderLabels';
+import type { AppServices, NotificationRepeat, PermissionState } from '../services/types';
+
+type NotificationRequest = { fireAt: Date; title: string; repeat: NotificationRepeat };
+
+/** The result of the last sync. `permission` is `null` until it has been read. */
+type SchedulerStatus = { permission: PermissionState | null; hasFailed: boolean };
+
+export type ReminderScheduler = StoreApi<SchedulerStatus> & {
+  /** Makes the phone's notifications match `reminders`. Calls run in order and never reject. */
+  syncReminders(reminders: readonly Reminder[]): Promise<void>;
+};
+
+export function createReminderScheduler({
+  notifier,
+  clock,
+  system,
+}: Pick<AppServices, 'notifier' | 'clock' | 'system'>): ReminderScheduler {
+  const store = createStore<SchedulerStatus>(() => ({ permission: null, hasFailed: false }));
+  const mutex = new Mutex();
+  /** What the phone holds for each id. It is `unknown` at start-up and after a failed call. */
+  const appliedById = new Map<string, NotificationRequest | 'cancelled' | 'unknown'>();
+
+  function createRequests(reminders: Reminder[], now: Date): Map<string, NotificationRequest> {
+    const { uses24HourClock } = system.getRegionalSettings();
+    const formatTime = (clockTime: string): string => formatClockTime(clockTime, uses24HourClock);
+    return new Map(
+      selectRemindersToSchedule(reminders, now).map((reminder) => [
+        reminder.id,
+        {
+          fireAt: getTriggerTime(reminder, now),
+          title: formatNotificationTitle(reminder, formatTime),
+          repeat: reminder.repeat,
+        },
+      ]),
+    );
+  }
+
+  async function applyRequest(id: string, request: NotificationRequest | undefined): Promise<void> {
+    const target = request ?? 'cancelled';
+    if (isEqual(appliedById.get(id), target)) return;
+    appliedById.set(id, 'unknown');
+    // Without this, a failure to schedule would leave the outdated notification.
+    await notifier.cancel(id);
+    if (request) await notifier.schedule(id, request.fireAt, request.title, request.repeat);
+    appliedById.set(id, target);
+  }
+
+  async function applyReminders(reminders: readonly Reminder[]): Promise<SchedulerStatus> {
+    const now = clock.getNow();
+    const { upcomingReminders } = groupReminders(reminders, now);
+    for (const { id } of upcomingReminders) {
+      if (!appliedById.has(id)) appliedById.set(id, 'unknown');
+    }
+
+    const permission = await notifier.permission();
+    const requestsById = createRequests(permission === 'granted' ? upcomingReminders : [], now);
+    const [idsToSchedule, idsToCancel] = partition([...appliedById.keys()], (id) =>
+      requestsById.has(id),
+    );
+
+    let hasFailed = false;
+    // Cancellations go first, so that the phone never holds more than the limit.
+    for (const id of [...idsToCancel, ...idsToSchedule]) {
+      try {
+        await applyRequest(id, requestsById.get(id));
+      } catch {
+        hasFailed = true;
+      }
+    }
+    return { permission, hasFailed };
+  }
+
+  return {
+    ...store,
+    async syncReminders(reminders) {
+      await mutex.acquire();
+      try {
+        store.setState(await applyReminders(reminders));
+      } catch {
+        store.setState({ hasFailed: true });
+      } finally {
+        mutex.release();
+      }
+    },
+  };
+}
