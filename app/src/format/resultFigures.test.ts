@@ -9,7 +9,7 @@ test('gives the games, points and minutes of a match that was scored live', () =
 
   expect(listResultFigures(buildCompletedMatch({ summary }))).toEqual([
     { label: 'Games', value: '12–7' },
-    { label: 'Points', value: '76–64' },
+    { label: 'Points won', value: '76' },
     { label: 'Minutes', value: '84' },
   ]);
 });

@@ -4,10 +4,9 @@ import type { CompletedMatch } from '../domain/matches/types';
 import { countGames } from '../domain/scoring/matchSets';
 import { countSetsWon } from '../domain/scoring/score';
 import { formatCounts } from '../domain/scoring/scoreText';
-import { countLost } from '../domain/statistics/winCount';
 import { formatCount } from './numbers';
 
-/** The row of figures on the result image. */
+/** The row of figures under the score on Match Summary and the result image. */
 export function listResultFigures(match: CompletedMatch): { label: string; value: string }[] {
   const sets = { label: 'Sets', value: formatCounts(countSetsWon(match.sets)) };
   const games = { label: 'Games', value: formatCounts(countGames(match)) };
@@ -16,7 +15,7 @@ export function listResultFigures(match: CompletedMatch): { label: string; value
   const { points, durationMs } = match.summary;
   return [
     games,
-    { label: 'Points', value: formatCounts({ us: points.wonCount, them: countLost(points) }) },
+    { label: 'Points won', value: formatCount(points.wonCount) },
     { label: 'Minutes', value: formatCount(Math.round(durationMs / millisecondsInMinute)) },
   ];
 }

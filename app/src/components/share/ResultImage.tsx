@@ -21,6 +21,7 @@ import { FigureRow } from '../FigureRow';
 import { Column, Row } from '../Layout';
 
 const CHART_HEIGHT = 64;
+const SET_GAP_RATIO = 0.4;
 
 export function ResultImage({ match }: { match: CompletedMatch }): ReactNode {
   const { colors } = useTheme();
@@ -67,7 +68,7 @@ export function ResultImage({ match }: { match: CompletedMatch }): ReactNode {
 /** Each set is its own text, so that a long score wraps between sets and not at a dash. */
 function HeroScore({ match }: { match: CompletedMatch }): ReactNode {
   const setScores = (formatMatchScore(match) || '0–0').split(' ');
-  const fontSize = setScores.length > SETS_TO_WIN ? 32 : 40;
+  const fontSize = setScores.length > SETS_TO_WIN ? 28 : 40;
 
   return (
     <Row wrap gap={0} accessible>
@@ -77,7 +78,7 @@ function HeroScore({ match }: { match: CompletedMatch }): ReactNode {
           variant="largeTitle"
           color={match.result === 'win' ? 'accent' : 'text'}
           allowFontScaling={false}
-          style={[styles.setScore, { fontSize }]}
+          style={{ fontSize, marginRight: fontSize * SET_GAP_RATIO }}
         >
           {setScore}
         </AppText>
@@ -89,5 +90,4 @@ function HeroScore({ match }: { match: CompletedMatch }): ReactNode {
 const styles = StyleSheet.create({
   image: { gap: spacing.md, padding: spacing.md + spacing.xs },
   wordmark: { flex: 1 },
-  setScore: { marginRight: spacing.md, fontWeight: '800' },
 });

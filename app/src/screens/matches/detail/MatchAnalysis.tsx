@@ -25,7 +25,7 @@ export function MatchAnalysis({ match }: { match: CompletedMatch }): ReactNode {
       <TipCard
         icon="pulse-outline"
         title="Result only"
-        message="This match counts in your win rate, sets and games. Score the next one live to see its momentum, breaks and shots."
+        message="This match has set scores but no points. Score the next one live to see its momentum, breaks and shots."
       />
     </>
   );
