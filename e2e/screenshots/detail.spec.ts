@@ -4,8 +4,8 @@ import { openApp, openTab, pressButton, pressByRole, test } from '../support/app
 import { captureScreen } from '../support/captureScreen';
 import { scorePoints } from '../support/matches';
 
-const COMPLETED_MATCH_NAME = /with .*\d–\d/;
-const PLANNED_MATCH_NAME = /with .*10:30/;
+const COMPLETED_MATCH_NAME = /^(Won|Lost) .* with /;
+const PLANNED_MATCH_NAME = /10:30 .* with /;
 
 async function openMatch(page: Page, scenario: string, name: RegExp) {
   await openApp(page, { scenario });
