@@ -53,7 +53,7 @@ export type ShotSummary = {
 /** Every count that statistics need from one match. It is stored, so that Stats reads no log. */
 export type MatchSummary = PointSummary &
   ShotSummary & {
-    /** Playing time from the first point to the last, or `null` if no time passed. */
+    /** Playing time from the first point to the last, or `null` if under a minute. */
     durationMs: number | null;
     /** The most consecutive points that we won. */
     longestPointRun: number;

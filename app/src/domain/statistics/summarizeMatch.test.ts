@@ -120,3 +120,7 @@ test('ignores a clock that was set back', () => {
 test('has no duration without two points', () => {
   expect(measureDurationMs([5])).toBeNull();
 });
+
+test('has no duration under a minute', () => {
+  expect(measureDurationMs([5, 5.5])).toBeNull();
+});

@@ -7,6 +7,8 @@ import { summarizeShots } from './summarizeShots';
 
 /** A longer interval between two points is an interruption, such as a match resumed next day. */
 const MAX_POINT_INTERVAL_MS = 30 * 60_000;
+/** A shorter duration means that the points were not scored during play. */
+const MIN_DURATION_MS = 60_000;
 
 export function summarizeMatch(format: MatchFormat, log: MatchLog): MatchSummary {
   const playedPoints = replayPoints(format, log);
@@ -27,7 +29,7 @@ function measureDurationMs(points: PointEvent[]): number | null {
     if (intervalMs > 0 && intervalMs <= MAX_POINT_INTERVAL_MS) durationMs += intervalMs;
     previousTimestampMs = timestampMs;
   }
-  return durationMs > 0 ? durationMs : null;
+  return durationMs >= MIN_DURATION_MS ? durationMs : null;
 }
 
 function findLongestPointRun(playedPoints: PlayedPoint[]): number {

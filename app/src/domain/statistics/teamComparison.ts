@@ -1,3 +1,6 @@
+import type { MatchSets } from '../matches/types';
+import { countGames } from '../scoring/matchSets';
+import { countSetsWon } from '../scoring/score';
 import type { Team } from '../scoring/types';
 import type { MatchSummary, WinCount } from './matchSummary';
 import { countLost } from './winCount';
@@ -22,6 +25,19 @@ export function compareTeams(summary: MatchSummary): TeamComparisonRow[] {
       : createRow('Games won from deuce', summary.deuceGames),
     createRow('Star points', summary.starPoints),
   ].filter((row) => row.us.totalCount + row.them.totalCount > 0);
+}
+
+/** Returns the us-and-them bars of a match that has set scores but no points. */
+export function compareSetScores(matchSets: MatchSets): TeamComparisonRow[] {
+  return [
+    { label: 'Sets won', ...countSetsWon(matchSets.sets) },
+    { label: 'Games won', ...countGames(matchSets) },
+  ].map(({ label, us, them }) => ({
+    label,
+    us: { wonCount: us, totalCount: us + them },
+    them: { wonCount: them, totalCount: us + them },
+    hasSharedTotal: true,
+  }));
 }
 
 /** Both counts are from our side: the opponents won those of `theirAttempts` that we lost. */

@@ -61,6 +61,14 @@ test('gives a serve figure with its counts', () => {
   );
 });
 
+test('says how many matches the serve figures cover', () => {
+  const summary = buildSummary({ points: { wonCount: 50, totalCount: 100 } });
+
+  expect(renderText(buildSkillReport('WWWWW', { summary }))).toContain(
+    'Covers 5 of 5 matches, 0 with the server known.',
+  );
+});
+
 test('gives a drill for each of the two weakest shots', () => {
   expect(renderText(TAGGED_REPORT)).toMatch(
     /Lob · 25% \(5 of 20\).*Drill: Land it deep.*Backhand · 50% \(5 of 10\).*Drill: Glass and go/,

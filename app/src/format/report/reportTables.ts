@@ -3,7 +3,7 @@ import { sumShotCounts, type ShotTotals } from '../../domain/statistics/shotType
 import type { Rate } from '../../domain/statistics/winCount';
 import { formatCount, formatPercent, MISSING_VALUE } from '../numbers';
 import { SHOT_TYPE_LABELS } from '../shotLabels';
-import { formatCases, formatWinCount } from '../statsLabels';
+import { formatCoverage, formatWinCount } from '../statsLabels';
 
 export function renderShotTable({ shotTypes }: SkillReport): string {
   return renderTable(
@@ -17,7 +17,9 @@ export function renderShotTable({ shotTypes }: SkillReport): string {
 }
 
 export function renderPointTable({ pointStats, shotPatterns }: SkillReport): string {
-  const scoredMatches = formatCases(pointStats.scoredMatchCount, 'match');
+  const { matchCount, scoredMatchCount, serveMatchCount } = pointStats;
+  const serveCoverage =
+    serveMatchCount < scoredMatchCount ? `, ${serveMatchCount} with the server known` : '';
   return renderTable(
     ['Figure', 'Count', 'Rate'],
     [
@@ -30,7 +32,7 @@ export function renderPointTable({ pointStats, shotPatterns }: SkillReport): str
       formatRateRow('Accuracy on pressure points', shotPatterns.onPressurePoints),
       formatRateRow('Accuracy on other points', shotPatterns.onOtherPoints),
     ],
-    `${scoredMatches} scored live, ${pointStats.serveMatchCount} with the server known.`,
+    `${formatCoverage(scoredMatchCount, matchCount)}${serveCoverage}.`,
   );
 }
 

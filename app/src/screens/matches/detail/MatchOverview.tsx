@@ -6,7 +6,7 @@ import { IconCircle } from '../../../components/IconCircle';
 import { Column, Row } from '../../../components/Layout';
 import { ResultBadge } from '../../../components/match/ResultBadge';
 import { Scoreboard } from '../../../components/match/Scoreboard';
-import { toLocalDate } from '../../../domain/calendar/localDate';
+import { getMatchDate } from '../../../domain/matches/lifecycle';
 import type { LiveMatch, Match, MatchSets } from '../../../domain/matches/types';
 import { getMatchSets } from '../../../domain/scoring/matchSets';
 import { replayLog } from '../../../domain/scoring/replayLog';
@@ -96,13 +96,11 @@ function ScoreOverview({ match, matchSets, label, children }: ScoreOverviewProps
 function useMatchCaption(match: Match): string {
   const today = useToday();
   const { formatTime } = useTimeFormat();
+  const day = formatDay(getMatchDate(match), today);
   const type = MATCH_TYPE_LABELS[match.type];
 
-  if (match.status !== 'completed') {
-    const start = new Date(match.startAt);
-    return `${formatDay(toLocalDate(start), today)} · ${formatTime(start)} · ${type}`;
-  }
-  const caption = `${formatDay(match.playedDate, today)} · ${type}`;
+  if (match.status !== 'completed')
+    return `${day} · ${formatTime(new Date(match.startAt))} · ${type}`;
   const durationMs = match.summary?.durationMs;
-  return durationMs ? `${caption} · ${formatDuration(durationMs)}` : caption;
+  return durationMs ? `${day} · ${type} · ${formatDuration(durationMs)}` : `${day} · ${type}`;
 }

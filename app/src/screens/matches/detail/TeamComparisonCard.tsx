@@ -7,8 +7,11 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { StatCard } from '../../../components/stats/StatCard';
 import type { CompletedMatch } from '../../../domain/matches/types';
 import { TEAMS, type Team } from '../../../domain/scoring/types';
-import { compareSetScores } from '../../../domain/statistics/setComparison';
-import { compareTeams, type TeamComparisonRow } from '../../../domain/statistics/teamComparison';
+import {
+  compareSetScores,
+  compareTeams,
+  type TeamComparisonRow,
+} from '../../../domain/statistics/teamComparison';
 import { TEAM_COLORS } from '../../../theme/teamColors';
 import { spacing } from '../../../theme/tokens';
 
