@@ -1,10 +1,8 @@
 import {
   clubDetailSchema,
   clubSearchQuerySchema,
-  clubSearchResponseSchema,
   idParamsSchema,
   slotGridQuerySchema,
-  slotGridSchema,
 } from '@tanteo/contract';
 
 import type { RouteModule } from '../http/types';
@@ -12,13 +10,13 @@ import { getSlotGrid } from '../slots/getSlotGrid';
 import { getClub } from './getClub';
 import { searchClubs } from './searchClubs';
 
+// Search and the grid return long lists with no private field. The contract's types check them,
+// and they skip the cost of a response schema.
 export const clubRoutes: RouteModule = async (server, dependencies) => {
   const { storage } = dependencies;
 
-  server.get(
-    '/clubs',
-    { schema: { querystring: clubSearchQuerySchema, response: { 200: clubSearchResponseSchema } } },
-    ({ query }) => searchClubs(storage, query),
+  server.get('/clubs', { schema: { querystring: clubSearchQuerySchema } }, ({ query }) =>
+    searchClubs(storage, query),
   );
 
   server.get(
@@ -32,13 +30,7 @@ export const clubRoutes: RouteModule = async (server, dependencies) => {
 
   server.get(
     '/clubs/:id/slots',
-    {
-      schema: {
-        params: idParamsSchema,
-        querystring: slotGridQuerySchema,
-        response: { 200: slotGridSchema },
-      },
-    },
+    { schema: { params: idParamsSchema, querystring: slotGridQuerySchema } },
     ({ params, query }) => getSlotGrid(dependencies, params.id, query.from),
   );
 };

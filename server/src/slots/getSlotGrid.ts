@@ -44,13 +44,16 @@ export async function getSlotGrid(
     return isTaken ? 'taken' : 'free';
   }
 
+  function toGridSlot(slot: OfferedSlot): Slot {
+    // Listing the fields is faster than spreading them.
+    const { start, end, localDate, localStartTime, localEndTime } = slot.period.times;
+    const status = getStatus(slot);
+    return { courtId: slot.courtId, status, start, end, localDate, localStartTime, localEndTime };
+  }
+
   return {
     ...bookableDates,
     dates: range(SLOT_GRID_DAY_COUNT).map((dayIndex) => addLocalDays(firstDate, dayIndex)),
-    slots: generateSlots(templates, clock, firstDate, SLOT_GRID_DAY_COUNT).map((slot) => ({
-      courtId: slot.courtId,
-      status: getStatus(slot),
-      ...slot.period.times,
-    })),
+    slots: generateSlots(templates, clock, firstDate, SLOT_GRID_DAY_COUNT).map(toGridSlot),
   };
 }

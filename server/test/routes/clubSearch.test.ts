@@ -30,6 +30,14 @@ describe('GET /clubs by coordinates', () => {
     });
   });
 
+  test('returns the profile and court counts, and nothing about the manager', async () => {
+    const { api, club } = await setUpClub();
+
+    expect((await api.send('GET /clubs?lat=40.42&lon=-3.7')).body.clubs).toEqual([
+      { ...CLUB_PROFILE, id: club.id, indoorCourtCount: 1, outdoorCourtCount: 0, distanceKm: 0 },
+    ]);
+  });
+
   test('measures across the antimeridian', async () => {
     const api = startApi();
     await addClub(api, { name: 'Far', lat: -17, lon: 177 });

@@ -39,7 +39,7 @@ export function createClubRepository({ clubs }: Tables): ClubRepository {
     async listNearest(search) {
       const matches = [...clubs.values()].filter((club) => isSearchMatch(club, search));
       const sortedMatches = sortBy(matches, [(club) => getDistanceKm(search.origin, club)]);
-      return sortedMatches.slice(0, MAX_SEARCH_RESULT_COUNT);
+      return sortedMatches.slice(0, MAX_SEARCH_RESULT_COUNT).map(({ managerId, ...club }) => club);
     },
     async update(clubId, changes) {
       clubs.set(clubId, { ...getRow(clubs, clubId), ...changes });

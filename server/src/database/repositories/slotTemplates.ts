@@ -1,18 +1,20 @@
-import { eq, getTableColumns, inArray } from 'drizzle-orm';
+import type { SlotTemplate } from '@tanteo/contract';
+import { inArray, sql } from 'drizzle-orm';
 
 import type { SlotTemplateRepository } from '../../clubs/types';
 import type { Database } from '../connection';
-import { courts, slotTemplates } from '../schema';
+import { slotTemplates } from '../schema';
 
 export function createSlotTemplateRepository(database: Database): SlotTemplateRepository {
   return {
-    listByClub: (clubId) =>
-      database
-        .select(getTableColumns(slotTemplates))
-        .from(slotTemplates)
-        .innerJoin(courts, eq(courts.id, slotTemplates.courtId))
-        .where(eq(courts.clubId, clubId))
-        .orderBy(courts.sortIndex, slotTemplates.weekday, slotTemplates.open),
+    async listByClub(clubId) {
+      const { rows } = await database.execute<SlotTemplate>(sql`
+        SELECT court_id AS "courtId", weekday, open, close, length_min AS "lengthMin"
+        FROM slot_templates JOIN courts ON courts.id = court_id
+        WHERE club_id = ${clubId}
+        ORDER BY sort_index, weekday, open`);
+      return rows;
+    },
     async insertAll(templates) {
       if (templates.length > 0) {
         await database.insert(slotTemplates).values(templates);
