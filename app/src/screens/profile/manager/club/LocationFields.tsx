@@ -19,7 +19,7 @@ const COORDINATE_FIELDS = [
 ] as const;
 
 const FAILURE_MESSAGES = {
-  denied: 'Tanteo may not use your location. Allow it in Settings, or type the position.',
+  denied: 'Location is turned off for Tanteo. Allow it in Settings, or type the position.',
   unavailable: 'Your position could not be found. Try again outdoors, or type it.',
 };
 
