@@ -24,7 +24,7 @@ export function findNextEvent(
   const bookingEvents = activeBookings.flatMap((booking): NextEvent[] => {
     const linkedMatches = listLinkedMatches(matches, booking.id);
     const match = linkedMatches.find((linkedMatch) => linkedMatch.status === 'planned');
-    const hasPlayStarted = linkedMatches.length > 0 && !match;
+    const hasPlayStarted = isAfter(now, booking.start) && linkedMatches.length > 0 && !match;
     return hasPlayStarted ? [] : [{ start: booking.start, booking, match }];
   });
   const matchEvents = matches

@@ -1,0 +1,5 @@
+import { searchCountries } from './countries';
+
+test.each(['Spain', ' SPAIN ', 'España', 'espana'])('finds Spain for "%s"', (searchText) => {
+  expect(searchCountries(searchText)).toMatchObject([{ code: 'ES' }]);
+});
