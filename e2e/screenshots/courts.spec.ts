@@ -76,16 +76,24 @@ test('Club Detail and Booking Confirm', async ({ page }) => {
   await chooseSlotNextWeek(page);
   await captureScreen(page, 'courts-confirm');
   await signInToBook(page, `${randomUUID()}@tanteo.test`);
+  await page.route(`${API_URL}/bookings`, (route) => route.abort());
+  await pressButton(page, 'Confirm Booking');
+  await captureScreen(page, 'courts-confirm-failure', 1);
+  await page.unrouteAll();
   await confirmBooking(page);
   await captureScreen(page, 'courts-booked');
+  await openTab(page, 'Home');
+  await captureScreen(page, 'courts-up-next', 1);
 });
 
 test('My Bookings', async ({ page }) => {
   await openApp(page, { scenario: 'longNames' });
-  await captureScreen(page, 'courts-up-next', 1);
   await openMyBookings(page);
   await captureScreen(page, 'courts-bookings-signed-out');
   await pressButton(page, 'Sign In');
   await completeSignIn(page, 'ana@tanteo.test');
   await captureScreen(page, 'courts-bookings');
+  await pressButton(page, /^Create Match/);
+  await pressButton(page, /^Booking:/);
+  await captureScreen(page, 'courts-booking-field', 1);
 });

@@ -62,7 +62,9 @@ export function useClubSearch(location: SearchLocation, filters: ClubFilters): C
     needsLocation: error
       ? hasErrorCode(error, 'unknown_postal_code', 'unsupported_country')
       : location.value === null,
-    refetch,
+    async refetch() {
+      if (location.value) await refetch();
+    },
     async searchPostalLocation(postalLocation) {
       await queryClient.fetchQuery(buildQueryOptions(api, { ...postalLocation, ...filters }));
       location.setPostalLocation(postalLocation);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { findSlotBooking } from '../../domain/booking/bookingLists';
 import type { TabScreenProps } from '../../navigation/types';
@@ -10,6 +10,9 @@ export function BookingConfirmScreen({ route }: TabScreenProps<'BookingConfirm'>
   const slot = route.params;
   // Read from the cache, not from the response, so that a booking whose response was lost shows too.
   const booking = findSlotBooking(useBookings(), slot);
+  // The slot was offered as free, so a booking that is already cached may have been cancelled.
+  const [staleBookingId, setStaleBookingId] = useState(booking?.id);
 
-  return booking ? <BookingSuccess booking={booking} /> : <BookingReview slot={slot} />;
+  if (booking && booking.id !== staleBookingId) return <BookingSuccess booking={booking} />;
+  return <BookingReview slot={slot} onBooked={() => setStaleBookingId(undefined)} />;
 }

@@ -131,6 +131,19 @@ describe('Booking Confirm', () => {
     expect(await screen.findByLabelText('Sign In to Book')).toBeEnabled();
   });
 
+  test('does not report a cached booking that the club has cancelled as booked', async () => {
+    const { server, player } = await startWithPlayer();
+    const booking = await createBooking(player);
+    await renderPlayerApp(player);
+    await screen.findByText('Pádel La Bandeja, Court 1');
+    const manager = await server.signIn(TEST_LOGINS.manager);
+    await manager.api.cancelClubBooking(booking.id, { reason: 'Rain' });
+
+    await chooseFirstSlot();
+
+    expect(screen.getByLabelText('Confirm Booking')).toBeEnabled();
+  });
+
   test('lets the player take both the match and the reminder that it offers', async () => {
     const { player, services } = await renderBookingConfirm();
     await pressButton('Confirm Booking');

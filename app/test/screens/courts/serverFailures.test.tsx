@@ -13,7 +13,8 @@ import {
   renderPlayerApp,
   startWithPlayer,
 } from '../../courts';
-import { TEST_NOW } from '../../fakes/fakeServices';
+import { createFakeLocation } from '../../fakes/fakeLocation';
+import { createFakeNetwork, TEST_NOW } from '../../fakes/fakeServices';
 import { readPointScore, scorePoints } from '../../liveMatch';
 import { renderApp, restartApp } from '../../renderApp';
 import { flushUpdates, openTab, pressButton } from '../../userActions';
@@ -76,6 +77,17 @@ describe('Find Courts', () => {
 
     expect(await screen.findByText('Slots Not Loaded')).toBeOnTheScreen();
     expect(screen.getByText('4 indoor · 2 outdoor courts')).toBeOnTheScreen();
+  });
+
+  test('asks for a postal code on reconnection when there is no location to search from', async () => {
+    const network = createFakeNetwork(false);
+    await renderApp({ network, location: createFakeLocation('denied') });
+    await openTab('Courts');
+    await pressButton('Try Again');
+
+    act(() => network.setOnline(true));
+
+    expect(await screen.findByLabelText('Postal code')).toBeOnTheScreen();
   });
 
   test('reports the failure when no clubs are saved', async () => {

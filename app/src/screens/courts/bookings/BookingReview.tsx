@@ -8,19 +8,21 @@ import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import type { CourtSlot } from '../../../domain/booking/types';
 import { useCurrentMinute } from '../../../hooks/useClock';
 import { useAccount } from '../../../stores/account';
-import { ConfirmFooter } from './ConfirmFooter';
+import { ConfirmFooter, type ConfirmFooterProps } from './ConfirmFooter';
 import { SlotSummary } from './SlotSummary';
 
-export function BookingReview({ slot }: { slot: CourtSlot }): ReactNode {
+export function BookingReview({ slot, onBooked }: ConfirmFooterProps): ReactNode {
   const account = useAccount();
   // The end of the minute, so that the warning never appears after the limit has passed.
   const isCancellable = isCancellableByPlayer(slot.start, endOfMinute(useCurrentMinute()));
 
   return (
-    <Screen header={<ScreenHeader title="Your Booking" />} footer={<ConfirmFooter slot={slot} />}>
+    <Screen
+      header={<ScreenHeader title="Your Booking" />}
+      footer={<ConfirmFooter slot={slot} onBooked={onBooked} />}
+    >
       <Card>
         <SlotSummary slot={slot} isHighlighted />
       </Card>

@@ -11,8 +11,10 @@ import { useTabNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import { useAccount } from '../../../stores/account';
 
+export type ConfirmFooterProps = { slot: CourtSlot; onBooked: () => void };
+
 /** The next step towards booking `slot`, below the reason why the last attempt failed. */
-export function ConfirmFooter({ slot }: { slot: CourtSlot }): ReactNode {
+export function ConfirmFooter({ slot, onBooked }: ConfirmFooterProps): ReactNode {
   const navigation = useTabNavigation();
   const { haptics } = useServices();
   const account = useAccount();
@@ -31,7 +33,9 @@ export function ConfirmFooter({ slot }: { slot: CourtSlot }): ReactNode {
   }
 
   async function confirmBooking(): Promise<void> {
-    if (await submitRequest()) haptics.playSuccess();
+    if (!(await submitRequest())) return;
+    haptics.playSuccess();
+    onBooked();
   }
 
   function renderButton(): ReactNode {
