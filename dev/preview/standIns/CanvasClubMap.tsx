@@ -1,11 +1,9 @@
-import { AppText } from '@tanteo/app/src/components/AppText';
 import { Circle } from '@tanteo/app/src/components/Circle';
 import { Icon } from '@tanteo/app/src/components/Icon';
 import { Touchable } from '@tanteo/app/src/components/Touchable';
 import type { ClubMapProps, Position } from '@tanteo/app/src/services/types';
 import type { Colors } from '@tanteo/app/src/theme/colors';
 import { useThemedStyles } from '@tanteo/app/src/theme/ThemeContext';
-import { radius, spacing } from '@tanteo/app/src/theme/tokens';
 import { range } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -57,9 +55,8 @@ export function CanvasClubMap({
 }: ClubMapProps): ReactNode {
   const styles = useThemedStyles(createStyles);
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  const selectedPin = pins.find(({ id }) => id === selectedPinId);
   const framedPins = pins.filter(
-    (pin, index) => pin === selectedPin || (index < FRAMED_PIN_COUNT && isNearby(origin, pin)),
+    (pin, index) => pin.id === selectedPinId || (index < FRAMED_PIN_COUNT && isNearby(origin, pin)),
   );
   const projectPosition = createProjection([origin, ...framedPins], size);
 
@@ -77,7 +74,7 @@ export function CanvasClubMap({
         </Circle>
       </View>
       {pins.map((pin) => {
-        const isSelected = pin === selectedPin;
+        const isSelected = pin.id === selectedPinId;
         return (
           <Touchable
             key={pin.id}
@@ -99,11 +96,6 @@ export function CanvasClubMap({
           </Touchable>
         );
       })}
-      {selectedPin && (
-        <AppText aria-hidden variant="footnote" numberOfLines={1} style={styles.caption}>
-          {selectedPin.name}
-        </AppText>
-      )}
     </View>
   );
 }
@@ -122,14 +114,4 @@ const createStyles = (colors: Colors) =>
     },
     selectedMarker: { zIndex: 1 },
     pin: { borderWidth: 1, borderColor: colors.accent },
-    caption: {
-      position: 'absolute',
-      left: spacing.sm,
-      bottom: spacing.sm,
-      paddingHorizontal: spacing.sm,
-      paddingVertical: 2,
-      borderRadius: radius.full,
-      backgroundColor: colors.surface,
-      pointerEvents: 'none',
-    },
   });

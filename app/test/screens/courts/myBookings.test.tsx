@@ -4,6 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { returnToForeground } from '../../appState';
 import { buildBooking, buildBookingRecords } from '../../builders/bookings';
 import { buildPlannedMatch } from '../../builders/matches';
+import { buildReminder } from '../../builders/reminders';
 import {
   completeSignIn,
   createBooking,
@@ -52,13 +53,9 @@ describe('cancellation', () => {
   async function renderLinkedBooking() {
     const { server, player } = await startWithPlayer();
     const { id: bookingId, start } = await createBooking(player);
-    const reminder = { kind: 'match', fireAt: start, repeat: 'none', leadMin: 60, matchId: null };
     const services = await renderPlayerApp(player, {
       match: [buildPlannedMatch({ bookingId, startAt: start })],
-      reminder: [
-        { ...reminder, id: 'linked', bookingId },
-        { ...reminder, id: 'unlinked', bookingId: null },
-      ],
+      reminder: [buildReminder({ id: 'linked', bookingId }), buildReminder({ id: 'unlinked' })],
     });
     await openMyBookings();
     await screen.findByText('Match Created');
