@@ -44,9 +44,17 @@ test('gear, checklist and reminder of a match: longNames', async ({ page }) => {
   await pressButton(page, 'Back');
 
   await openTab(page, 'Matches');
-  await pressButton(page, /10:30/);
+  await pressButton(page, 'New Match');
+  await pressButton(page, /^Opponent 1:/);
+  await pressByRole(page, 'radio', /^Ana/);
+  await pressButton(page, /^Opponent 2:/);
+  await pressByRole(page, 'radio', /^Pablo/);
+  await pressButton(page, 'Save Match');
   await pressButton(page, /^Checklist/);
   await captureScreen(page, 'checklist-longNames', 1);
+  await pressButton(page, 'Change Match');
+  await captureScreen(page, 'checklist-match-sheet', 1);
+  await pressButton(page, 'Close');
   await pressButton(page, 'Back');
   await pressButton(page, /^Reminder,/);
   await captureScreen(page, 'reminders-editor-longNames', 1);

@@ -2,6 +2,7 @@ import { memoize, noop } from 'es-toolkit';
 import { useEffect } from 'react';
 
 import { useServices } from '../services/ServicesContext';
+import { removeStartedMatchReminders } from '../stores/reminders';
 import { createReminderScheduler, type ReminderScheduler } from '../stores/reminderScheduler';
 import { useRecords, useStores } from '../stores/StoresContext';
 import { useForegroundEffect } from './useForegroundEffect';
@@ -15,9 +16,15 @@ export function useReminderScheduler(): ReminderScheduler {
 
 /** Makes the phone's notifications follow the reminder store. */
 export function useReminderSync(): void {
+  const { clock } = useServices();
+  const stores = useStores();
   const scheduler = useReminderScheduler();
   const reminders = useRecords('reminder');
 
+  useEffect(
+    () => stores.match.subscribe(() => removeStartedMatchReminders(stores, clock.getNow())),
+    [stores, clock],
+  );
   useEffect(() => void scheduler.syncReminders(reminders), [scheduler, reminders]);
   // The permission and the time zone can change while the app is in the background.
   useForegroundEffect(() => void scheduler.syncReminders(reminders));

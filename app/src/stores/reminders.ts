@@ -1,16 +1,29 @@
-import { addMilliseconds, differenceInMilliseconds } from 'date-fns';
+import { addMilliseconds, differenceInMilliseconds, startOfMinute } from 'date-fns';
 
 import type { Match } from '../domain/matches/types';
+import { isActive } from '../domain/reminders/reminderLists';
 import type { Stores } from './loadStores';
 
 /** Moves a planned match's reminders by as much as the match moves. A booking's reminders stay. */
 export function moveMatchReminders(stores: Stores, match: Match, newStartAt: Date): void {
-  const offsetMs = differenceInMilliseconds(newStartAt, match.startAt);
+  const offsetMs = differenceInMilliseconds(
+    startOfMinute(newStartAt),
+    startOfMinute(match.startAt),
+  );
   if (match.status !== 'planned' || offsetMs === 0) return;
 
   for (const reminder of stores.reminder.getAll()) {
     if (reminder.matchId !== match.id || reminder.repeat !== 'none') continue;
     const fireAt = addMilliseconds(reminder.fireAt, offsetMs).toISOString();
     stores.reminder.save({ ...reminder, fireAt });
+  }
+}
+
+/** Removes the reminders that have yet to notify of a match that was started ahead of its time. */
+export function removeStartedMatchReminders(stores: Stores, now: Date): void {
+  for (const reminder of stores.reminder.getAll()) {
+    const match = reminder.matchId === null ? undefined : stores.match.getById(reminder.matchId);
+    const hasStarted = match !== undefined && match.status !== 'planned';
+    if (hasStarted && isActive(reminder, now)) stores.reminder.remove(reminder.id);
   }
 }

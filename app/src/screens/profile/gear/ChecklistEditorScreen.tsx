@@ -41,7 +41,7 @@ export function ChecklistEditorScreen(): ReactNode {
       ) : (
         <>
           <AppText variant="caption" color="secondaryText">
-            Every match uses this list. Tap an item to rename it.
+            Used for every match. Tap a name to edit it.
           </AppText>
           <RowGroup>
             {items.map((item, index) => (

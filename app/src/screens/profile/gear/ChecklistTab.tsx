@@ -2,11 +2,11 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { CardHeader } from '../../../components/CardHeader';
 import { EmptyState } from '../../../components/EmptyState';
-import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
+import { Row } from '../../../components/Layout';
+import { Pill } from '../../../components/Pill';
 import { ScrollArea } from '../../../components/ScrollArea';
-import { SectionHeading } from '../../../components/SectionHeading';
 import { listChecklistMatches, selectChecklistMatch } from '../../../domain/gear/checklist';
 import { useMatchHistory } from '../../../hooks/useMatchHistory';
 import { useTabNavigation } from '../../../navigation/types';
@@ -69,14 +69,14 @@ function ChecklistWithoutMatch(): ReactNode {
         />
       </Card>
       {items.length > 0 && (
-        <>
-          <SectionHeading title="Your Checklist" />
-          <RowGroup>
+        <Card>
+          <CardHeader title="Your Checklist" />
+          <Row wrap>
             {items.map(({ id, label }) => (
-              <ListRow key={id} title={label} />
+              <Pill key={id} label={label} />
             ))}
-          </RowGroup>
-        </>
+          </Row>
+        </Card>
       )}
     </>
   );

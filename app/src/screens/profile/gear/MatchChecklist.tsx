@@ -9,6 +9,7 @@ import { Ring } from '../../../components/Ring';
 import { RowGroup } from '../../../components/RowGroup';
 import { SelectionRow } from '../../../components/SelectionRow';
 import type { Match } from '../../../domain/matches/types';
+import { formatPercent } from '../../../format/numbers';
 import { toggleChecklistItem, useMatchChecklist } from '../../../stores/checklist';
 import { useStores } from '../../../stores/StoresContext';
 import { spacing } from '../../../theme/tokens';
@@ -22,7 +23,9 @@ export function MatchChecklist({ match, onChangeMatch }: MatchChecklistProps): R
   const { title, subtitle } = useMatchLabel(match);
   const { items, checkedItemIds } = useMatchChecklist(match.id);
   const checkedCount = checkedItemIds.length;
-  const uncheckedCount = items.length - checkedCount;
+  const ratio = checkedCount / items.length;
+  const countText = `${checkedCount} of ${items.length} ticked`;
+  const isComplete = checkedCount === items.length;
 
   if (items.length === 0) return <EmptyChecklist />;
   return (
@@ -34,15 +37,17 @@ export function MatchChecklist({ match, onChangeMatch }: MatchChecklistProps): R
         <Row gap={spacing.md}>
           <Ring
             size={80}
-            ratio={checkedCount / items.length}
-            text={`${checkedCount}/${items.length}`}
-            accessibilityLabel={`${checkedCount} of ${items.length} ticked`}
+            ratio={ratio}
+            text={formatPercent(ratio)}
+            accessibilityLabel={countText}
           />
           <Column fill gap={2}>
-            <AppText variant="headline">{title}</AppText>
+            <AppText variant="headline" numberOfLines={3}>
+              {title}
+            </AppText>
             <AppText color="secondaryText">{subtitle}</AppText>
-            <AppText variant="captionStrong" color={uncheckedCount === 0 ? 'accent' : 'text'}>
-              {uncheckedCount === 0 ? 'All packed' : `${uncheckedCount} left to pack`}
+            <AppText variant="captionStrong" color={isComplete ? 'accent' : 'text'}>
+              {isComplete ? 'All packed' : countText}
             </AppText>
           </Column>
         </Row>

@@ -1,21 +1,24 @@
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
+import { useStore } from 'zustand';
 
 import { Banner } from '../../../components/Banner';
-import { TipCard } from '../../../components/TipCard';
 import { toLocalDate } from '../../../domain/calendar/localDate';
 import { toReminderTiming, type ReminderFormValues } from '../../../domain/reminders/reminderForm';
 import { isActive } from '../../../domain/reminders/reminderLists';
 import { getNextOccurrence } from '../../../domain/reminders/schedule';
 import { formatNotificationTime } from '../../../format/reminderLabels';
 import { useCurrentMinute } from '../../../hooks/useClock';
+import { useReminderScheduler } from '../../../hooks/useReminderSync';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
+import { NotificationBanner } from './NotificationBanner';
 
 const START_PASSED_MESSAGE =
   'This time has passed, so you will not be notified. Choose a later one.';
 const LEAD_TIME_PASSED_MESSAGE =
   'The time to notify you has passed, so you will not be notified. Choose one closer to the start.';
 
+/** Says when the edited reminder will notify, or why it will not. */
 export function NotificationPreview({
   control,
 }: {
@@ -24,7 +27,9 @@ export function NotificationPreview({
   const now = useCurrentMinute();
   const { formatClockTime } = useTimeFormat();
   const timing = useWatch({ control, compute: toReminderTiming });
+  const { permission, hasFailed } = useStore(useReminderScheduler());
 
+  if (hasFailed) return <NotificationBanner />;
   if (!isActive(timing, now)) {
     const hasStarted = getNextOccurrence(timing, now) <= now;
     return (
@@ -35,11 +40,8 @@ export function NotificationPreview({
       />
     );
   }
-  return (
-    <TipCard
-      icon="notifications-outline"
-      title={formatNotificationTime(timing, toLocalDate(now), formatClockTime)}
-      message="When your notification arrives"
-    />
-  );
+  if (permission === 'denied') return <NotificationBanner />;
+
+  const timeText = formatNotificationTime(timing, toLocalDate(now), formatClockTime);
+  return <Banner tone="success" icon="notifications" message={`Notification: ${timeText}`} />;
 }

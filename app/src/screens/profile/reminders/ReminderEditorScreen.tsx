@@ -5,6 +5,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { SegmentedField } from '../../../components/form/SegmentedField';
 import { SelectField } from '../../../components/form/SelectField';
+import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { createOptions } from '../../../components/option';
 import { Screen } from '../../../components/Screen';
@@ -16,7 +17,6 @@ import type { TabScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme/tokens';
 import { KindField } from './KindField';
 import { LinkPill } from './LinkPill';
-import { NotificationBanner } from './NotificationBanner';
 import { NotificationPreview } from './NotificationPreview';
 import { ScheduleFields } from './ScheduleFields';
 import { useReminderEditor } from './useReminderEditor';
@@ -33,10 +33,26 @@ export function ReminderEditorScreen({ route }: TabScreenProps<'ReminderEditor'>
 
   return (
     <Screen
-      header={<ScreenHeader title={isNewReminder ? 'New Reminder' : 'Edit Reminder'} />}
+      header={
+        <ScreenHeader title={isNewReminder ? 'New Reminder' : 'Edit Reminder'}>
+          {!isNewReminder && (
+            <IconButton
+              icon="trash-outline"
+              label="Delete Reminder"
+              size={22}
+              color="danger"
+              onPress={deleteReminder}
+            />
+          )}
+        </ScreenHeader>
+      }
       footer={
         <>
-          {errorMessage ? <Banner tone="danger" message={errorMessage} /> : <NotificationBanner />}
+          {errorMessage ? (
+            <Banner tone="danger" message={errorMessage} />
+          ) : (
+            <NotificationPreview control={control} />
+          )}
           <Button label="Save Reminder" onPress={saveReminder} />
         </>
       }
@@ -75,15 +91,6 @@ export function ReminderEditorScreen({ route }: TabScreenProps<'ReminderEditor'>
             />
           )}
         />
-        <NotificationPreview control={control} />
-        {!isNewReminder && (
-          <Button
-            variant="danger"
-            icon="trash-outline"
-            label="Delete Reminder"
-            onPress={deleteReminder}
-          />
-        )}
       </Column>
     </Screen>
   );
