@@ -5,7 +5,7 @@ import type { Reminder, RepeatingSchedule } from '../../src/domain/reminders/typ
 type SingleReminder = Extract<Reminder, { repeat: 'none' }>;
 
 /** Saturday 9 January 2027, 10:30 in the tests' time zone. */
-export const REMINDER_START = '2027-01-09T18:30:00.000Z';
+const REMINDER_START = '2027-01-09T18:30:00.000Z';
 
 const DETAILS = { id: 'reminder-1', bookingId: null, matchId: null };
 
