@@ -2,6 +2,7 @@ import type { ManagedClub } from '@tanteo/contract';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
+import { SubmitButton } from '../../../components/form/SubmitButton';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScrollArea } from '../../../components/ScrollArea';
@@ -10,7 +11,6 @@ import type { RecoveringQuery } from '../../../hooks/useRecoveringQuery';
 import { useTabNavigation } from '../../../navigation/types';
 import { BookingsTab } from './bookings/BookingsTab';
 import { ClubProfileTab } from './club/ClubProfileTab';
-import { SaveProfileButton } from './club/SaveProfileButton';
 import { useClubProfileForm } from './club/useClubProfileForm';
 import { CONSOLE_TABS, type ConsoleTab } from './consoleTabs';
 import { AddCourtButton } from './courts/AddCourtButton';
@@ -34,8 +34,8 @@ type ManagerConsoleProps = { club: ManagedClub; clubQuery: RecoveringQuery<Manag
 function ManagerConsole({ club, clubQuery }: ManagerConsoleProps): ReactNode {
   const navigation = useTabNavigation();
   const [tab, setTab] = useState<ConsoleTab>('bookings');
-  // The form lives here, so that its edits outlast a change of tab.
-  const profileForm = useClubProfileForm(club);
+  // The form's state is held above the tabs, so that a change of tab does not discard it.
+  const { form, hasChanges, saveError, saveProfile } = useClubProfileForm(club);
 
   const footers: Record<ConsoleTab, ReactNode> = {
     bookings: null,
@@ -43,7 +43,14 @@ function ManagerConsole({ club, clubQuery }: ManagerConsoleProps): ReactNode {
     hours: club.courts.length > 0 && (
       <Button icon="add" label="Add Hours" onPress={() => navigation.navigate('TemplateEditor')} />
     ),
-    club: <SaveProfileButton form={profileForm} />,
+    club: (
+      <SubmitButton
+        label="Save Profile"
+        error={saveError}
+        isDisabled={!hasChanges}
+        onPress={saveProfile}
+      />
+    ),
   };
 
   return (
@@ -64,7 +71,7 @@ function ManagerConsole({ club, clubQuery }: ManagerConsoleProps): ReactNode {
           <StaleDataBanner query={clubQuery} />
           {tab === 'courts' && <CourtsTab club={club} />}
           {tab === 'hours' && <HoursTab club={club} onOpenCourts={() => setTab('courts')} />}
-          {tab === 'club' && <ClubProfileTab form={profileForm} />}
+          {tab === 'club' && <ClubProfileTab form={form} />}
         </ScrollArea>
       )}
     </Screen>

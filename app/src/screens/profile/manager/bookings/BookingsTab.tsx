@@ -21,9 +21,13 @@ import { FreeSlots } from './FreeSlots';
 import { OccupancyCard } from './OccupancyCard';
 import { SetupGuide } from './SetupGuide';
 import { UnblockSheet } from './UnblockSheet';
+import { usePolling } from './usePolling';
 
 /** Whole pages of the day strip, so that one of its pages starts today. */
 const HISTORY_DAY_COUNT = 52 * SLOT_GRID_DAY_COUNT;
+
+/** The console often stays open at the desk while players book. */
+const SCHEDULE_REFETCH_INTERVAL_MS = 60_000;
 
 type DayView = 'bookings' | 'freeSlots';
 
@@ -42,6 +46,7 @@ export function BookingsTab({ club, onOpenTab }: BookingsTabProps): ReactNode {
   const currentDay = useClubSchedule(club.id).data;
   const scheduleQuery = useClubSchedule(club.id, chosenDate);
   const schedule = scheduleQuery.data;
+  usePolling(scheduleQuery.refetch, SCHEDULE_REFETCH_INTERVAL_MS);
   const refresh = usePressGuard(scheduleQuery.refetch);
   const BookingSheet = openBooking?.kind === 'block' ? UnblockSheet : CancelBookingSheet;
 
