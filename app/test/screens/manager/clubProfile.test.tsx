@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeLocation } from '../../fakes/fakeLocation';
 import { enterText, flushUpdates, openTab, pressButton, pressByRole } from '../../userActions';
 import { returnToForeground, stopServer, UNREACHABLE_MESSAGE } from '../account/accountActions';
-import { renderConsole, startClub } from './managedClub';
+import { openConsoleTab, renderConsole, startClub } from './managedClub';
 
 const TEN_MINUTES_MS = 600_000;
 
@@ -79,8 +79,8 @@ test("saves an edit made before a change of the console's tab", async () => {
   const { manager } = await renderProfile();
   await enterText('City', 'Getafe');
 
-  await pressByRole('tab', 'Courts');
-  await pressByRole('tab', 'Club');
+  await openConsoleTab('Courts');
+  await openConsoleTab('Club');
   await pressButton('Save Profile');
 
   expect(await manager.api.getManagedClub()).toMatchObject({ city: 'Getafe' });
@@ -123,7 +123,7 @@ test('asks before leaving from another tab with an unsaved edit', async () => {
   const { services } = await renderProfile();
   services.dialogs.confirm.mockResolvedValue(false);
   await enterText('City', 'Getafe');
-  await pressByRole('tab', 'Hours');
+  await openConsoleTab('Hours');
 
   await pressButton('Back');
 

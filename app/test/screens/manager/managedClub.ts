@@ -1,10 +1,11 @@
 import { createEmptyClub } from '@tanteo/dev-server';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { expandGroup } from '../../../src/domain/manager/templateGroups';
 import { startBookingServer } from '../../bookingServer';
 import { renderAccount } from '../account/accountActions';
-import { pressButton, pressByRole } from '../../userActions';
+import { flushUpdates, pressButton } from '../../userActions';
 
 export const PLAYER_EMAIL = 'ana@example.test';
 
@@ -38,6 +39,14 @@ export async function startClub({ courtCount = 2, hasHours = true } = {}) {
 export async function renderConsole(manager, tabLabel: string, serviceOverrides = {}) {
   const services = await renderAccount(manager, serviceOverrides);
   await pressButton(/^Club Manager Console/);
-  await pressByRole('tab', tabLabel);
+  await openConsoleTab(tabLabel);
   return services;
+}
+
+/** On Android, the app's own Courts tab has the same role and text as the console's. */
+export async function openConsoleTab(name: string) {
+  fireEvent.press(
+    within(await screen.findByLabelText('Console section')).getByRole('tab', { name }),
+  );
+  await flushUpdates();
 }
