@@ -1,16 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { returnToForeground } from '../../appState';
 import { buildPlannedMatch } from '../../builders/matches';
+import { refuseConnections } from '../../courts';
 import { readStoredRecords } from '../../renderApp';
 import { enterText, pressButton } from '../../userActions';
 import { FRIDAY_SLOT_START, PLAYER_EMAIL, startClub } from '../manager/managedClub';
-import {
-  delayResponses,
-  renderAccount,
-  returnToForeground,
-  stopServer,
-  UNREACHABLE_MESSAGE,
-} from './accountActions';
+import { delayResponses, renderAccount, UNREACHABLE_MESSAGE } from './accountActions';
 
 /** Renders Account for a player with one upcoming booking, its match and its reminder. */
 async function renderBookedPlayer() {
@@ -49,7 +45,7 @@ describe('signing out', () => {
 
   test('clears the token and the cached bookings while offline', async () => {
     const { server, services } = await renderBookedPlayer();
-    stopServer(server);
+    refuseConnections(server);
 
     await pressButton('Sign Out');
 
@@ -120,7 +116,7 @@ describe('deleting the account', () => {
 
   test('shows the error and keeps the reminder when the server is down', async () => {
     const { server, services } = await renderBookedPlayer();
-    stopServer(server);
+    refuseConnections(server);
 
     await pressButton('Delete Account');
 

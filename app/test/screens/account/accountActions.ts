@@ -1,16 +1,9 @@
-import { act } from '@testing-library/react-native';
-import { AppState } from 'react-native';
-
 import { renderApp } from '../../renderApp';
 import { enterText, flushUpdates, openTab, pressButton } from '../../userActions';
-
-// Importing Testing Library fakes every timer, and the server needs these to be real.
-jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'queueMicrotask', 'setImmediate'] });
 
 export const UNREACHABLE_MESSAGE = /^The booking service could not be reached/;
 
 export async function renderAccount({ services, records = {} }, serviceOverrides = {}) {
-  AppState.addEventListener.mockClear();
   const appServices = await renderApp({ ...services, ...serviceOverrides, records });
   await openTab('Profile');
   await pressButton(/^Account,/);
@@ -22,17 +15,6 @@ export async function requestCode(email: string) {
   await pressButton('Sign In');
   await enterText('Email', email);
   await pressButton('Send Code');
-}
-
-export async function returnToForeground() {
-  for (const state of ['background', 'active']) {
-    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
-  }
-  await flushUpdates();
-}
-
-export function stopServer(server) {
-  server.beforeAppRequest = () => Promise.reject(new Error('Connection refused'));
 }
 
 /** Holds back the responses from `url`, which the server has already produced, until released. */

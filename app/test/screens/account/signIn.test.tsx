@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { startBookingServer } from '../../bookingServer';
+import { refuseConnections } from '../../courts';
 import { readStoredRecords } from '../../renderApp';
 import { enterText, pressButton } from '../../userActions';
-import {
-  delayResponses,
-  renderAccount,
-  requestCode,
-  stopServer,
-  UNREACHABLE_MESSAGE,
-} from './accountActions';
+import { delayResponses, renderAccount, requestCode, UNREACHABLE_MESSAGE } from './accountActions';
 
 const EMAIL = 'marta@example.test';
 
@@ -93,7 +88,7 @@ test('offers the typed address for correction', async () => {
 
 test('shows the error when the server is down', async () => {
   await renderAccount(server);
-  stopServer(server);
+  refuseConnections(server);
 
   await requestCode(EMAIL);
 
@@ -112,7 +107,7 @@ test('shows the error when the mail cannot be sent', async () => {
 test('stays signed out when the server stops before the code is checked', async () => {
   const services = await renderAccount(server);
   await requestCode(EMAIL);
-  stopServer(server);
+  refuseConnections(server);
 
   await enterText('Code', server.getSignInCode(EMAIL));
 

@@ -1,13 +1,10 @@
 import { createEmptyClub } from '@tanteo/dev-server';
 import { screen } from '@testing-library/react-native';
 
+import { returnToForeground } from '../../appState';
+import { refuseConnections } from '../../courts';
 import { enterText, flushUpdates, pressButton, pressByRole } from '../../userActions';
-import {
-  renderAccount,
-  requestCode,
-  returnToForeground,
-  stopServer,
-} from '../account/accountActions';
+import { renderAccount, requestCode } from '../account/accountActions';
 import { PLAYER_EMAIL, renderConsole, startClub } from './managedClub';
 
 const REFETCH_INTERVAL_MS = 60_000;
@@ -139,7 +136,7 @@ describe('the console', () => {
 
   test('keeps the loaded day under a banner when the server stops', async () => {
     const { server } = await renderBookedFriday();
-    stopServer(server);
+    refuseConnections(server);
 
     await returnToForeground();
 
@@ -164,7 +161,7 @@ describe('the console', () => {
     await pressButton('Sign Out');
     await requestCode(managerEmail);
     await enterText('Code', server.getSignInCode(managerEmail));
-    stopServer(server);
+    refuseConnections(server);
 
     await pressButton(/^Club Manager Console/);
 

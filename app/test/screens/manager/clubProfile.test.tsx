@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { returnToForeground } from '../../appState';
+import { refuseConnections } from '../../courts';
 import { createFakeLocation } from '../../fakes/fakeLocation';
 import { enterText, flushUpdates, openTab, pressButton, pressByRole } from '../../userActions';
-import { returnToForeground, stopServer, UNREACHABLE_MESSAGE } from '../account/accountActions';
+import { UNREACHABLE_MESSAGE } from '../account/accountActions';
 import { openConsoleTab, renderConsole, startClub } from './managedClub';
 
 const TEN_MINUTES_MS = 600_000;
@@ -111,7 +113,7 @@ test("merges an edit with another phone's change after a refresh", async () => {
 test('keeps an edit when the save fails', async () => {
   const { server } = await renderProfile();
   await enterText('City', 'Getafe');
-  stopServer(server);
+  refuseConnections(server);
 
   await pressButton('Save Profile');
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { refuseConnections } from '../../courts';
 import { enterText, pickDateTime, pressButton, pressByRole } from '../../userActions';
-import { stopServer, UNREACHABLE_MESSAGE } from '../account/accountActions';
+import { UNREACHABLE_MESSAGE } from '../account/accountActions';
 import { renderConsole, startClub } from './managedClub';
 
 async function listCourtNames(manager) {
@@ -173,7 +174,7 @@ describe('hours', () => {
   test('stay in the form when the save fails', async () => {
     const { server } = await renderNewHours({ hasHours: false });
     await toggleChips('Sun');
-    stopServer(server);
+    refuseConnections(server);
 
     await pressButton('Save Hours');
 
