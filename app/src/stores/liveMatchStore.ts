@@ -1,7 +1,6 @@
 import { maxBy } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Instant } from '../domain/calendar/localDate';
 import {
   abandonMatch,
   completeScoredMatch,
@@ -22,8 +21,6 @@ type LiveMatchState = {
   /** Stays set after the winning point, until `close`, so that the point can be undone. */
   matchId: string | null;
   log: MatchLog;
-  /** The `startAt` that `start` replaced. It is not stored, so it is `null` after a restart. */
-  plannedStartAt: Instant | null;
 };
 
 export type LiveMatchStore = StoreApi<LiveMatchState> & {
@@ -66,11 +63,7 @@ function createLiveMatchStore(
   recordStorage: RecordStorage,
   clock: Clock,
 ): LiveMatchStore {
-  const store = createStore<LiveMatchState>(() => ({
-    matchId: null,
-    log: createEmptyLog(),
-    plannedStartAt: null,
-  }));
+  const store = createStore<LiveMatchState>(() => ({ matchId: null, log: createEmptyLog() }));
 
   function getMatch(): Match | undefined {
     const { matchId } = store.getState();
@@ -119,12 +112,12 @@ function createLiveMatchStore(
     start(match) {
       if (isInProgress()) return;
       collections.match.save(startMatch(match, clock.getNow()));
-      store.setState({ matchId: match.id, log: createEmptyLog(), plannedStartAt: match.startAt });
+      store.setState({ matchId: match.id, log: createEmptyLog() });
     },
     async resume(match) {
       const log = (await recordStorage.readRecord('matchLog', match.id)) ?? createEmptyLog();
       if (isInProgress()) return;
-      store.setState({ matchId: match.id, log, plannedStartAt: null });
+      store.setState({ matchId: match.id, log });
       completeIfDecided(match);
     },
     scorePoint(winner) {
@@ -133,10 +126,10 @@ function createLiveMatchStore(
     finish: (result) => endMatch((match) => createCompletedMatch(match, result)),
     discard: () => endMatch((match) => abandonMatch(match, store.getState().log)),
     cancelStart() {
-      const { matchId, log, plannedStartAt } = store.getState();
+      const { matchId, log } = store.getState();
       if (matchId === null || log.points.length > 0) return;
       recordStorage.removeRecord('matchLog', matchId);
-      endMatch((match) => revertToPlanned(match, plannedStartAt ?? match.startAt));
+      endMatch(revertToPlanned);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { toLocalDate, type Instant, type LocalDate } from '../calendar/localDate';
+import { toLocalDate, type LocalDate } from '../calendar/localDate';
 import type { Mate } from '../players/types';
 import { getMatchSets } from '../scoring/matchSets';
 import { replayLog } from '../scoring/replayLog';
@@ -36,11 +36,12 @@ export function getMateLevel(mates: readonly Mate[], mateId: string): number | n
 }
 
 export function startMatch(match: PlannedMatch, now: Date): LiveMatch {
-  return { ...match, status: 'live', startAt: now.toISOString() };
+  return { ...match, status: 'live', startAt: now.toISOString(), plannedStartAt: match.startAt };
 }
 
-export function revertToPlanned(match: LiveMatch, startAt: Instant): PlannedMatch {
-  return { ...match, status: 'planned', startAt };
+export function revertToPlanned(match: LiveMatch): PlannedMatch {
+  const startAt = match.plannedStartAt ?? match.startAt;
+  return { ...getMatchDetails(match), status: 'planned', startAt };
 }
 
 export function reopenMatch(match: Match): LiveMatch {

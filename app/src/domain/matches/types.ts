@@ -29,7 +29,11 @@ export type MatchSets = {
 
 export type PlannedMatch = MatchDetails & { status: 'planned' };
 
-export type LiveMatch = MatchDetails & { status: 'live' };
+export type LiveMatch = MatchDetails & {
+  status: 'live';
+  /** The `startAt` before scoring began. A match that was reopened has none. */
+  plannedStartAt?: Instant;
+};
 
 export type AbandonedMatch = MatchDetails & MatchSets & { status: 'abandoned' };
 

@@ -32,7 +32,11 @@ const endedMatchSchema = matchDetailsSchema.extend({
 });
 
 export const matchSchema: z.ZodType<Match> = z.discriminatedUnion('status', [
-  matchDetailsSchema.extend({ status: z.enum(['planned', 'live']) }),
+  matchDetailsSchema.extend({ status: z.literal('planned') }),
+  matchDetailsSchema.extend({
+    status: z.literal('live'),
+    plannedStartAt: instantSchema.optional(),
+  }),
   endedMatchSchema.extend({ status: z.literal('abandoned') }),
   endedMatchSchema.extend({
     status: z.literal('completed'),
