@@ -6,9 +6,6 @@ import { createFakeClock, TEST_NOW } from './fakes/fakeServices';
 import { renderApp } from './renderApp';
 import { enterText, openTab, pressButton, pressByRole } from './userActions';
 
-// Importing Testing Library fakes every timer, and the server needs these to be real.
-jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'queueMicrotask', 'setImmediate'] });
-
 /** The sample club nearest to the fake position. */
 export const CLUB_NAME = 'Pádel La Bandeja';
 

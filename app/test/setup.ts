@@ -1,3 +1,5 @@
+// Loading Testing Library fakes every timer again, so it must precede `useFakeTimers`.
+import '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));

@@ -1,6 +1,6 @@
+import { parseLocalDateTime } from '../../app/src/domain/calendar/clockTime';
 import { addLocalDays, toLocalDate, type LocalDate } from '../../app/src/domain/calendar/localDate';
 import type { ChecklistItem, GearCategory, GearItem } from '../../app/src/domain/gear/types';
-import { parseLocalDateTime } from '../../app/src/domain/reminders/clockTime';
 import type { Reminder, Schedule } from '../../app/src/domain/reminders/types';
 import type { RecordLists } from '../../app/src/storage/collections';
 

@@ -33,7 +33,7 @@ export function Pill({ label, tone, icon, iconColor = tone }: PillProps): ReactN
 const styles = StyleSheet.create({
   pill: {
     flexShrink: 1,
-    paddingHorizontal: spacing.sm + 2,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radius.lg,
   },

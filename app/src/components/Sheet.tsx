@@ -4,6 +4,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRegisterOpenSheet } from '../hooks/useOpenSheets';
 import type { Colors } from '../theme/colors';
 import { useThemedStyles } from '../theme/ThemeContext';
 import { MOTION_DURATION_MS, radius, spacing } from '../theme/tokens';
@@ -40,6 +41,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useRegisterOpenSheet();
 
   // withTiming follows the system's Reduce Motion setting.
   useEffect(() => offset.set(withTiming(0, { duration: MOTION_DURATION_MS })), [offset]);

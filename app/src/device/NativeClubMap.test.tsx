@@ -23,7 +23,14 @@ test('keeps the region valid when the nearest club is across the world', () => {
     <NativeClubMap origin={{ lat: -37, lon: 175 }} pins={[CLUB_NORTE]} selectedPinId={null} />,
   );
 
-  expect(screen.root.props.initialRegion).toMatchObject({ latitudeDelta: 90, longitudeDelta: 90 });
+  expect(screen.root.props.initialRegion).toMatchObject({ latitudeDelta: 64, longitudeDelta: 64 });
+});
+
+test('leaves a club in another city out of the frame', () => {
+  const nearbyClub = { id: 'sur', name: 'Club Sur', lat: 39.75, lon: -4 };
+  render(<NativeClubMap origin={ORIGIN} pins={[nearbyClub, CLUB_NORTE]} selectedPinId={null} />);
+
+  expect(screen.root.props.initialRegion).toMatchObject({ latitude: 39.875, latitudeDelta: 0.4 });
 });
 
 test('selects the club of a pressed pin', () => {

@@ -2,30 +2,20 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, type Region } from 'react-native-maps';
 
+import { getMapFrame, listFramedClubs } from '../domain/booking/mapFrame';
 import type { ClubMapProps, Position } from '../services/types';
 import { useTheme } from '../theme/ThemeContext';
 import { MOTION_DURATION_MS } from '../theme/tokens';
 
-/** The list runs to clubs in other cities, so only the nearest set the zoom. */
-const FRAMED_PIN_COUNT = 5;
 const FRAME_MARGIN_FACTOR = 1.6;
-const MIN_SPAN_DEGREES = 0.02;
-const MAX_SPAN_DEGREES = 90;
 
-function getFrameAxis(values: number[]): { center: number; span: number } {
-  const [minimum, maximum] = [Math.min(...values), Math.max(...values)];
-  const span = Math.max(MIN_SPAN_DEGREES, (maximum - minimum) * FRAME_MARGIN_FACTOR);
-  return { center: (minimum + maximum) / 2, span: Math.min(span, MAX_SPAN_DEGREES) };
-}
-
-function getFramingRegion(positions: Position[]): Region {
-  const latitudeAxis = getFrameAxis(positions.map(({ lat }) => lat));
-  const longitudeAxis = getFrameAxis(positions.map(({ lon }) => lon));
+function getFramingRegion(origin: Position, pins: readonly Position[]): Region {
+  const { lat, lon } = getMapFrame([origin, ...listFramedClubs(origin, pins)]);
   return {
-    latitude: latitudeAxis.center,
-    latitudeDelta: latitudeAxis.span,
-    longitude: longitudeAxis.center,
-    longitudeDelta: longitudeAxis.span,
+    latitude: lat.center,
+    latitudeDelta: lat.span * FRAME_MARGIN_FACTOR,
+    longitude: lon.center,
+    longitudeDelta: lon.span * FRAME_MARGIN_FACTOR,
   };
 }
 
@@ -52,7 +42,7 @@ export function NativeClubMap({
       // The initial region, and on Android the colour scheme, apply only when the map is created.
       key={`${origin.lat},${origin.lon},${pins[0]?.id},${scheme}`}
       ref={mapRef}
-      initialRegion={getFramingRegion([origin, ...pins.slice(0, FRAMED_PIN_COUNT)])}
+      initialRegion={getFramingRegion(origin, pins)}
       userInterfaceStyle={scheme}
       showsPointsOfInterests={false}
       toolbarEnabled={false}

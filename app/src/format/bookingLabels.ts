@@ -1,8 +1,8 @@
 import type { Booking, Club, Facilities, SlotTimes } from '@tanteo/contract';
-import { differenceInCalendarDays, differenceInMinutes, format, isAfter } from 'date-fns';
+import { differenceInCalendarDays, differenceInMinutes, isAfter } from 'date-fns';
 import { round, uniq } from 'es-toolkit';
 
-import { parseLocalDate, type Instant, type LocalDate } from '../domain/calendar/localDate';
+import type { Instant } from '../domain/calendar/localDate';
 import type { RegionalSettings } from '../services/types';
 import { formatCount } from './numbers';
 
@@ -46,11 +46,6 @@ export function formatBookedCourt({
   courtName,
 }: Pick<Booking, 'clubName' | 'courtName'>): string {
   return `${clubName}, ${courtName}`;
-}
-
-/** `Saturday 9 January`. */
-export function formatSlotDate(date: LocalDate): string {
-  return format(parseLocalDate(date), 'EEEE d MMMM');
 }
 
 /** `10:30–12:00` on the club's clock. `formatClockTime` comes from `useTimeFormat`. */

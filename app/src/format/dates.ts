@@ -1,7 +1,10 @@
-import { differenceInCalendarDays, format, lightFormat } from 'date-fns';
+import { differenceInCalendarDays, format } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { parseLocalDate, type LocalDate } from '../domain/calendar/localDate';
+import { toClockTime } from '../domain/calendar/clockTime';
+import { parseLocalDate, WEEKDAYS, type LocalDate } from '../domain/calendar/localDate';
+
+const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
 const RELATIVE_DAY_NAMES: Partial<Record<number, string>> = {
   [-1]: 'Yesterday',
@@ -26,6 +29,27 @@ export function formatRelativeDay(date: LocalDate, today: LocalDate): string {
   return RELATIVE_DAY_NAMES[dayOffset] ?? formatDay(date, today);
 }
 
+/** `Thursday 7 January`. */
+export function formatLongDay(date: LocalDate): string {
+  return format(parseLocalDate(date), 'EEEE d MMMM');
+}
+
+/** `January 2027`. */
+export function formatMonth(date: LocalDate): string {
+  return format(parseLocalDate(date), 'MMMM yyyy');
+}
+
+export function formatWeekdayInitial(date: LocalDate): string {
+  return format(parseLocalDate(date), 'EEEEE');
+}
+
+/** Both 0 and 7 are Sunday. */
+export function formatWeekday(weekday: number): string {
+  return WEEKDAY_NAMES[weekday % WEEKDAY_NAMES.length] ?? '';
+}
+
+export const WEEKDAY_OPTIONS = WEEKDAYS.map((value) => ({ value, label: formatWeekday(value) }));
+
 /** Formats an `HH:mm` wall-clock time as `18:30` or `6:30 PM`, without converting time zones. */
 export function formatClockTime(clockTime: string, uses24HourClock: boolean): string {
   if (uses24HourClock) return clockTime;
@@ -35,7 +59,7 @@ export function formatClockTime(clockTime: string, uses24HourClock: boolean): st
 
 /** Formats the time of `date` in the phone's time zone. */
 export function formatTime(date: Date, uses24HourClock: boolean): string {
-  return formatClockTime(lightFormat(date, 'HH:mm'), uses24HourClock);
+  return formatClockTime(toClockTime(date), uses24HourClock);
 }
 
 /** `45 min`, `2 h` or `1 h 24 min`. */

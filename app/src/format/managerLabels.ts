@@ -1,9 +1,10 @@
 import type { ClubBooking, Court } from '@tanteo/contract';
 
-import { WEEKDAYS, type TemplateGroup } from '../domain/manager/templateGroups';
+import { WEEKDAYS } from '../domain/calendar/localDate';
+import type { TemplateGroup } from '../domain/manager/templateGroups';
+import { formatWeekday } from './dates';
 import { formatQuantity } from './numbers';
 
-const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const MIN_RANGE_LENGTH = 3;
 const NUMBERED_COURT_NAME = /^Court ([1-9]\d?)$/;
 
@@ -21,11 +22,6 @@ function formatRanges(values: number[], formatValue: (value: number) => string):
       labels.length < MIN_RANGE_LENGTH ? labels : `${labels[0]}–${labels.at(-1)}`,
     )
     .join(', ');
-}
-
-/** Both 0 and 7 are Sunday. */
-export function formatWeekday(weekday: number): string {
-  return WEEKDAY_NAMES[weekday % WEEKDAY_NAMES.length] ?? '';
 }
 
 /** `Every day`, `Mon–Fri` or `Wed, Sat, Sun`. */

@@ -1,10 +1,9 @@
-import { format } from 'date-fns';
-
-import { parseLocalDate, type LocalDate } from '../domain/calendar/localDate';
+import type { LocalDate } from '../domain/calendar/localDate';
 import type { MatchResult } from '../domain/matches/types';
 import type { Streak } from '../domain/progress/streak';
 import type { SessionKind } from '../domain/progress/types';
 import type { XpEvent } from '../domain/progress/xp';
+import { formatLongDay } from './dates';
 import { formatCount } from './numbers';
 
 export const XP_SOURCE_LABELS: Record<XpEvent['source'], string> = {
@@ -37,20 +36,6 @@ export function formatStreakState({ dayCount, isTodayActive }: Streak): string {
   if (isTodayActive) return 'Today counts towards your streak.';
   if (dayCount > 0) return 'Today is still open. Any session keeps your streak.';
   return 'Play or log a session today to start a streak.';
-}
-
-/** `Thursday 7 January`. */
-export function formatLongDay(date: LocalDate): string {
-  return format(parseLocalDate(date), 'EEEE d MMMM');
-}
-
-/** `January 2027`. */
-export function formatMonth(date: LocalDate): string {
-  return format(parseLocalDate(date), 'MMMM yyyy');
-}
-
-export function formatWeekdayInitial(date: LocalDate): string {
-  return format(parseLocalDate(date), 'EEEEE');
 }
 
 /** The accessible name of a day in the week strip or the calendar. */

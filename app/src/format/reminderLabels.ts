@@ -13,8 +13,7 @@ import type {
   ReminderTiming,
   RepeatingSchedule,
 } from '../domain/reminders/types';
-import { formatDuration, formatRelativeDay } from './dates';
-import { formatWeekday } from './managerLabels';
+import { formatDuration, formatRelativeDay, formatWeekday } from './dates';
 
 type ClockTimeFormatter = (clockTime: string) => string;
 

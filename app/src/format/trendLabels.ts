@@ -3,7 +3,7 @@ import { format } from 'date-fns';
 import { parseLocalDate, type LocalDate } from '../domain/calendar/localDate';
 import type { StatsScope } from '../domain/statistics/statsScope';
 import type { TrendBucket, TrendInterval } from '../domain/statistics/trendBuckets';
-import { formatShortDate } from './dates';
+import { formatMonth, formatShortDate } from './dates';
 
 const AXIS_LABEL_PATTERNS: Record<TrendInterval, string> = { week: 'd MMM', month: 'MMM ’yy' };
 
@@ -21,7 +21,7 @@ export function formatBucketName(
   const fullName =
     interval === 'week'
       ? `Week of ${formatShortDate(bucket.startDate, today)}`
-      : format(parseLocalDate(bucket.startDate), 'MMMM yyyy');
+      : formatMonth(bucket.startDate);
   const name = bucket.isInProgress ? `This ${interval} so far` : fullName;
   if (startDate === null || startDate <= bucket.startDate) return name;
   return `${name}, from ${formatShortDate(startDate, bucket.startDate)}`;

@@ -102,7 +102,7 @@ export type ApiConnection = {
   adapter?: AxiosAdapter;
 };
 
-export type ClubPin = Position & { id: string; name: string };
+type ClubPin = Position & { id: string; name: string };
 
 /** The map fills its parent and frames `origin` with the nearest pins. */
 export type ClubMapProps = {

@@ -1,6 +1,7 @@
 import { Circle } from '@tanteo/app/src/components/Circle';
 import { Icon } from '@tanteo/app/src/components/Icon';
 import { Touchable } from '@tanteo/app/src/components/Touchable';
+import { getMapFrame, listFramedClubs } from '@tanteo/app/src/domain/booking/mapFrame';
 import type { ClubMapProps, Position } from '@tanteo/app/src/services/types';
 import type { Colors } from '@tanteo/app/src/theme/colors';
 import { useThemedStyles } from '@tanteo/app/src/theme/ThemeContext';
@@ -8,32 +9,19 @@ import { range } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const FRAMED_PIN_COUNT = 5;
 const GRID_SPACING = 32;
 const PIN_SIZE = 32;
 const FRAME_PADDING = 24;
-const MIN_SPAN_DEGREES = 0.01;
-const NEARBY_DEGREES = 0.5;
 
 type Size = { width: number; height: number };
 type Offset = { left: number; top: number };
-
-function isNearby(origin: Position, { lat, lon }: Position): boolean {
-  return Math.hypot(lat - origin.lat, lon - origin.lon) < NEARBY_DEGREES;
-}
-
-function getRange(values: number[]): { center: number; span: number } {
-  const [min, max] = [Math.min(...values), Math.max(...values)];
-  return { center: (min + max) / 2, span: Math.max(max - min, MIN_SPAN_DEGREES) };
-}
 
 /** Returns an equirectangular projection that fits `positions` into the canvas. */
 function createProjection(
   positions: Position[],
   { width, height }: Size,
 ): (position: Position) => Offset {
-  const latRange = getRange(positions.map(({ lat }) => lat));
-  const lonRange = getRange(positions.map(({ lon }) => lon));
+  const { lat: latRange, lon: lonRange } = getMapFrame(positions);
   const lonScale = Math.cos((latRange.center * Math.PI) / 180);
   const pixelsPerDegree = Math.min(
     (width - 2 * FRAME_PADDING) / (lonRange.span * lonScale),
@@ -55,9 +43,8 @@ export function CanvasClubMap({
 }: ClubMapProps): ReactNode {
   const styles = useThemedStyles(createStyles);
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  const framedPins = pins.filter(
-    (pin, index) => pin.id === selectedPinId || (index < FRAMED_PIN_COUNT && isNearby(origin, pin)),
-  );
+  const selectedPins = pins.filter((pin) => pin.id === selectedPinId);
+  const framedPins = [...listFramedClubs(origin, pins), ...selectedPins];
   const projectPosition = createProjection([origin, ...framedPins], size);
 
   return (

@@ -3,7 +3,8 @@ import { union } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { listLinkableBookings } from '../../domain/booking/bookingLists';
-import { formatBookedCourt, formatSlotDate, formatSlotTimes } from '../../format/bookingLabels';
+import { formatBookedCourt, formatSlotTimes } from '../../format/bookingLabels';
+import { formatLongDay } from '../../format/dates';
 import { useCurrentMinute } from '../../hooks/useClock';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useBooking, useBookings } from '../../stores/bookings';
@@ -20,7 +21,7 @@ export function BookingField({ bookingId, onChange }: BookingFieldProps): ReactN
   if (bookings.length === 0) return null;
 
   const formatSchedule = (booking: Booking): string =>
-    `${formatSlotDate(booking.localDate)} · ${formatSlotTimes(booking, formatClockTime)}`;
+    `${formatLongDay(booking.localDate)} · ${formatSlotTimes(booking, formatClockTime)}`;
 
   return (
     <SelectField

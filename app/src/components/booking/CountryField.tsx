@@ -1,15 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { findCountryName, searchCountries } from '../../domain/booking/countries';
-import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { Divider } from '../Divider';
 import { PickerField } from '../form/PickerField';
-import { TextField } from '../form/TextField';
-import { VirtualList } from '../ScrollArea';
+import { SearchSheet } from '../SearchSheet';
 import { SelectionRow } from '../SelectionRow';
-import { Sheet } from '../Sheet';
 
 type CountryChoiceProps = {
   /** An ISO 3166-1 alpha-2 code, or an empty string for none. */
@@ -45,43 +40,26 @@ function CountrySheet({
   const [searchText, setSearchText] = useState('');
 
   return (
-    <Sheet title="Country" onClose={onClose} isScrollable={false}>
-      <View style={styles.inset}>
-        <TextField
-          label="Search countries"
-          value={searchText}
-          onChangeText={setSearchText}
-          autoCorrect={false}
-          returnKeyType="search"
+    <SearchSheet
+      title="Country"
+      onClose={onClose}
+      searchField={{ label: 'Search countries', value: searchText, onChangeText: setSearchText }}
+      data={searchCountries(searchText)}
+      keyExtractor={({ code }) => code}
+      renderItem={({ item: { code, name } }) => (
+        <SelectionRow
+          role="radio"
+          title={name}
+          isSelected={code === value}
+          onPress={() => {
+            onChange(code);
+            onClose();
+          }}
         />
-      </View>
-      <VirtualList
-        data={searchCountries(searchText)}
-        keyExtractor={({ code }) => code}
-        renderItem={({ item: { code, name } }) => (
-          <SelectionRow
-            role="radio"
-            title={name}
-            isSelected={code === value}
-            onPress={() => {
-              onChange(code);
-              onClose();
-            }}
-          />
-        )}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <AppText color="secondaryText">No country has that name. Check the spelling.</AppText>
-        }
-        style={styles.list}
-        contentContainerStyle={styles.inset}
-      />
-    </Sheet>
+      )}
+      ListEmptyComponent={
+        <AppText color="secondaryText">No country has that name. Check the spelling.</AppText>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  inset: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  // A constant basis keeps the search field still while the number of results changes.
-  list: { flexBasis: 420 },
-});

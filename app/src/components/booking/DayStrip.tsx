@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getPageStart } from '../../domain/booking/slotGrid';
 import { addLocalDays, type LocalDate } from '../../domain/calendar/localDate';
-import { formatSlotDate } from '../../format/bookingLabels';
+import { formatLongDay } from '../../format/dates';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
@@ -38,7 +38,7 @@ export function DayStrip({ firstDate, lastDate, value, onChange }: DayStripProps
           onPress={() => onChange(addLocalDays(pageStart, -SLOT_GRID_DAY_COUNT))}
         />
         <AppText role="heading" variant="bodyStrong" align="center">
-          {formatSlotDate(value)}
+          {formatLongDay(value)}
         </AppText>
         <IconButton
           icon="chevron-forward"
@@ -53,7 +53,7 @@ export function DayStrip({ firstDate, lastDate, value, onChange }: DayStripProps
           <Touchable
             key={date}
             role="radio"
-            aria-label={formatSlotDate(date)}
+            aria-label={formatLongDay(date)}
             aria-checked={date === value}
             disabled={date > lastDate}
             onPress={() => onChange(date)}

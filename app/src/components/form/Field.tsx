@@ -5,6 +5,7 @@ import type { Colors } from '../../theme/colors';
 import { GUTTER, radius } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Column } from '../Layout';
+import { FieldError } from './FieldError';
 
 export type FieldProps = { label: string; hint?: string; errorMessage?: string };
 
@@ -21,11 +22,7 @@ export function Field({
         {label}
       </AppText>
       {children}
-      {errorMessage !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
-          {errorMessage}
-        </AppText>
-      )}
+      <FieldError message={errorMessage} />
       {errorMessage === undefined && hint !== undefined && (
         <AppText variant="caption" color="secondaryText">
           {hint}

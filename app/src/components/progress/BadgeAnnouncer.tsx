@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { useBadgeAnnouncement } from '../../hooks/useBadgeAnnouncement';
+import { useIsAnySheetOpen } from '../../hooks/useOpenSheets';
 import { useServices } from '../../services/ServicesContext';
 import { startAwardingBadges } from '../../stores/badges';
 import { useRecords, useStores } from '../../stores/StoresContext';
@@ -18,16 +19,17 @@ const SHEET_DELAY_MS = 500;
 export function BadgeAnnouncer(): ReactNode {
   const stores = useStores();
   const areTabsFocused = useIsFocused();
+  const isAnySheetOpen = useIsAnySheetOpen();
   const hasUnannouncedBadge = useRecords('badge').some((badge) => !badge.isAnnounced);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   useEffect(() => startAwardingBadges(stores), [stores]);
 
   useEffect(() => {
-    if (!areTabsFocused || !hasUnannouncedBadge) return;
+    if (!areTabsFocused || isAnySheetOpen || !hasUnannouncedBadge) return;
     const timeout = setTimeout(() => setIsSheetOpen(true), SHEET_DELAY_MS);
     return () => clearTimeout(timeout);
-  }, [areTabsFocused, hasUnannouncedBadge]);
+  }, [areTabsFocused, isAnySheetOpen, hasUnannouncedBadge]);
 
   return isSheetOpen && <UnlockSheet onClose={() => setIsSheetOpen(false)} />;
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatLongDay, XP_SOURCE_LABELS } from '../../format/progressLabels';
+import { formatLongDay } from '../../format/dates';
+import { XP_SOURCE_LABELS } from '../../format/progressLabels';
 import { useRecord, useStores } from '../../stores/StoresContext';
 import { GUTTER } from '../../theme/tokens';
 import { IconButton } from '../IconButton';

@@ -6,6 +6,9 @@ export type LocalDate = string;
 /** An ISO 8601 instant in UTC, as `Date.toISOString` writes it. String order is time order. */
 export type Instant = string;
 
+/** `Date.getDay` values in display order, from Monday to Sunday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+
 /** Returns the calendar day of `date` in the phone's time zone. */
 export function toLocalDate(date: Date): LocalDate {
   return lightFormat(date, 'yyyy-MM-dd');

@@ -1,7 +1,8 @@
-import { compact, deburr, memoize } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
 
 import type { LocalDate } from '../calendar/localDate';
 import type { CompletedMatch } from '../matches/types';
+import { normalizeSearchText } from '../normalizeText';
 import { getMonthStart } from '../progress/monthGrid';
 import type { PlayerHistory } from '../statistics/playerHistory';
 import { sortNewestFirst } from './entries';
@@ -9,11 +10,6 @@ import type { JournalEntry } from './types';
 
 /** Each item's text is normalized once, so that a keystroke only compares strings. */
 type SearchIndex<Item> = { item: Item; searchText: string }[];
-
-/** Ignores case and accents, and the typographic apostrophe that iOS keyboards insert. */
-export function normalizeSearchText(text: string): string {
-  return deburr(text).toLowerCase().replaceAll('’', "'");
-}
 
 /** Indexes entries, newest first, by their text, their tags and the players of their match. */
 export function createEntryIndex(

@@ -1,6 +1,6 @@
 import { orderBy, uniqBy } from 'es-toolkit';
 
-import { normalizeSearchText } from './search';
+import { normalizeSearchText, normalizeText } from '../normalizeText';
 import type { JournalEntry } from './types';
 
 const TAG_SEPARATOR = /[,;#\n]/;
@@ -8,9 +8,8 @@ const TAG_SEPARATOR = /[,;#\n]/;
 /** Reads `Volley, net  play` and `#volley #lob` as lower-case tags, without repeats. */
 export function parseTags(text: string): string[] {
   const tags = text
-    .normalize()
     .split(TAG_SEPARATOR)
-    .map((tag) => tag.trim().replace(/\s+/g, ' ').toLowerCase())
+    .map(normalizeText)
     .filter((tag) => tag !== '');
   return uniqBy(tags, normalizeSearchText);
 }

@@ -1,9 +1,10 @@
-import { getSlotPlan, toClockTime } from './openingHours';
+import { formatMinuteOfDay } from '../calendar/clockTime';
+import { getSlotPlan } from './openingHours';
 
 test('continues the slots past midnight', () => {
   const { startMinutes } = getSlotPlan({ open: '22:30', close: '01:30', lengthMin: 90 });
 
-  expect(startMinutes.map(toClockTime)).toEqual(['22:30', '00:00']);
+  expect(startMinutes.map(formatMinuteOfDay)).toEqual(['22:30', '00:00']);
 });
 
 test('drops a last slot that does not fit', () => {

@@ -1,16 +1,8 @@
 import { getOpeningRange, type SlotTemplate } from '@tanteo/contract';
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { minutesInDay } from 'date-fns/constants';
 import { range, sumBy } from 'es-toolkit';
 
 import type { OpeningHours } from './templateGroups';
-
-/** Returns `HH:mm` for a count of minutes from midnight, which may reach into the next day. */
-export function toClockTime(minuteCount: number): string {
-  const minuteOfDay = minuteCount % minutesInDay;
-  return [Math.floor(minuteOfDay / minutesInHour), minuteOfDay % minutesInHour]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
-}
 
 type SlotPlan = {
   /** The start of each slot, in minutes from midnight of the opening day. */

@@ -6,9 +6,7 @@ import {
 } from '@tanteo/contract';
 import { differenceBy, isEqual, sortBy } from 'es-toolkit';
 import { z } from 'zod';
-
-/** In display order, Monday first. Weekday 0 is Sunday. */
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+import { WEEKDAYS } from '../calendar/localDate';
 
 /** One set of hours on every combination of `courtIds` and `weekdays`. */
 export const templateGroupSchema = openingHoursSchema.safeExtend({

@@ -1,18 +1,12 @@
-import { deburr } from 'es-toolkit';
-
 import type { MatchDetails } from '../matches/types';
+import { normalizeSearchText, normalizeText } from '../normalizeText';
 import type { Mate } from './types';
 
 const NAME_COLLATOR = new Intl.Collator();
 
-/** Returns the form in which names are compared: lower case, composed accents, single spaces. */
-function normalizeName(name: string): string {
-  return name.normalize().trim().replace(/\s+/g, ' ').toLowerCase();
-}
-
 function listMatesByName(mates: readonly Mate[], name: string): Mate[] {
-  const normalizedName = normalizeName(name);
-  return mates.filter((mate) => !mate.isDeleted && normalizeName(mate.name) === normalizedName);
+  const normalizedName = normalizeText(name);
+  return mates.filter((mate) => !mate.isDeleted && normalizeText(mate.name) === normalizedName);
 }
 
 /** Returns the mates that are not deleted, sorted by name. */
@@ -29,8 +23,8 @@ export function findMateByName(mates: readonly Mate[], name: string): Mate | und
 
 /** Keeps the mates whose name contains `query`, ignoring case, accents and extra spaces. */
 export function searchMates(mates: readonly Mate[], query: string): Mate[] {
-  const searchText = deburr(normalizeName(query));
-  return mates.filter((mate) => deburr(normalizeName(mate.name)).includes(searchText));
+  const searchText = normalizeSearchText(query);
+  return mates.filter((mate) => normalizeSearchText(mate.name).includes(searchText));
 }
 
 /**

@@ -1,8 +1,8 @@
 import { localTimeSchema } from '@tanteo/contract';
 import { z } from 'zod';
 
+import { parseLocalDateTime } from '../calendar/clockTime';
 import { addLocalDays, parseLocalDate, toLocalDate, type Instant } from '../calendar/localDate';
-import { parseLocalDateTime } from './clockTime';
 import { getClockTime, getNextOccurrence } from './schedule';
 import { REMINDER_KINDS, REMINDER_REPEATS, type ReminderKind, type ReminderTiming } from './types';
 

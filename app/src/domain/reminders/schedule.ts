@@ -1,8 +1,13 @@
 import { subMinutes } from 'date-fns';
 import { daysInWeek, minutesInDay } from 'date-fns/constants';
 
+import {
+  formatMinuteOfDay,
+  parseLocalDateTime,
+  toClockTime,
+  toMinuteOfDay,
+} from '../calendar/clockTime';
 import { addLocalDays, parseLocalDate, toLocalDate, type LocalDate } from '../calendar/localDate';
-import { formatMinuteOfDay, parseLocalDateTime, toClockTime, toMinuteOfDay } from './clockTime';
 import type { ReminderTiming, RepeatingSchedule, Schedule } from './types';
 
 const REPEAT_INTERVAL_DAYS: Record<RepeatingSchedule['repeat'], number> = {

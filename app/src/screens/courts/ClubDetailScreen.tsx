@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { DayStrip } from '../../components/booking/DayStrip';
+import { LoadFailure } from '../../components/booking/LoadFailure';
 import { Card } from '../../components/Card';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
@@ -14,7 +15,6 @@ import { useClubCache } from '../../stores/clubs';
 import { ClubSummary } from './club/ClubSummary';
 import { DaySlots } from './club/DaySlots';
 import { FacilityList } from './club/FacilityList';
-import { LoadFailure } from './LoadFailure';
 
 export function ClubDetailScreen({ route }: TabScreenProps<'ClubDetail'>): ReactNode {
   const { clubId } = route.params;

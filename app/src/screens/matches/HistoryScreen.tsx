@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
@@ -10,7 +9,7 @@ import { LargeHeader } from '../../components/ScreenHeader';
 import { VirtualList } from '../../components/ScrollArea';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { parseLocalDate } from '../../domain/calendar/localDate';
+import { PeriodButton } from '../../components/stats/PeriodButton';
 import {
   groupMatches,
   RESULT_FILTERS,
@@ -18,11 +17,11 @@ import {
   type MatchGroups,
 } from '../../domain/matches/matchHistory';
 import type { Match } from '../../domain/matches/types';
+import { formatMonth } from '../../format/dates';
 import { RESULT_LABELS } from '../../format/matchLabels';
 import { useToday } from '../../hooks/useClock';
 import { useMatchHistory } from '../../hooks/useMatchHistory';
 import { useTabNavigation } from '../../navigation/types';
-import { PeriodButton } from '../stats/filter/PeriodButton';
 
 const NO_FILTER: HistoryFilter = { result: 'all', period: 'allTime' };
 const RESULT_OPTIONS = createOptions(RESULT_FILTERS, { ...RESULT_LABELS, all: 'All' });
@@ -95,7 +94,7 @@ export function HistoryScreen(): ReactNode {
 
 function toRows({ upcomingMatches, months }: MatchGroups): HistoryRow[] {
   const pastRows = months.flatMap(({ monthStart, matches }) => [
-    format(parseLocalDate(monthStart), 'MMMM yyyy'),
+    formatMonth(monthStart),
     ...matches,
   ]);
   return upcomingMatches.length > 0 ? ['Upcoming', ...upcomingMatches, ...pastRows] : pastRows;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 
 import { Button, type ButtonAction } from '../../components/Button';
-import { FieldError } from './FieldError';
+import { FieldError } from '../../components/form/FieldError';
 
 /** Says when a save was refused, since the field with the error may be scrolled out of view. */
 export function SaveButton({

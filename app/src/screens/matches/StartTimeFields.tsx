@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { FieldError } from '../../components/form/FieldError';
 import { Column, Row } from '../../components/Layout';
 import { useServices } from '../../services/ServicesContext';
 import type { DateTimeFieldProps } from '../../services/types';
-import { FieldError } from './FieldError';
 
 type StartTimeFieldsProps = Pick<
   DateTimeFieldProps,

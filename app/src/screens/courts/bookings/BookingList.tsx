@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
+import { LoadFailure } from '../../../components/booking/LoadFailure';
 import { EmptyState } from '../../../components/EmptyState';
 import { Column } from '../../../components/Layout';
 import { LoadingState } from '../../../components/LoadingState';
@@ -14,7 +15,6 @@ import { useRecoveringQuery } from '../../../hooks/useRecoveringQuery';
 import { useTabNavigation } from '../../../navigation/types';
 import { useBookings } from '../../../stores/bookings';
 import { GUTTER } from '../../../theme/tokens';
-import { LoadFailure } from '../LoadFailure';
 import { BookingCard } from './BookingCard';
 
 export function BookingList(): ReactNode {

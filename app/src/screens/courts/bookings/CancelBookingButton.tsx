@@ -6,7 +6,8 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
 import { useShowToast } from '../../../components/Toast';
-import { formatBookedCourt, formatSlotDate } from '../../../format/bookingLabels';
+import { formatBookedCourt } from '../../../format/bookingLabels';
+import { formatLongDay } from '../../../format/dates';
 import { useBookingMutation } from '../../../hooks/useBookingMutation';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme/tokens';
@@ -30,7 +31,7 @@ export function CancelBookingButton({ booking }: { booking: Booking }): ReactNod
 
     const isConfirmed = await dialogs.confirm({
       title: 'Cancel This Booking?',
-      message: `You give up ${formatBookedCourt(booking)} on ${formatSlotDate(booking.localDate)}. Its reminders are removed, and its match is kept.`,
+      message: `You give up ${formatBookedCourt(booking)} on ${formatLongDay(booking.localDate)}. Its reminders are removed, and its match is kept.`,
       confirmLabel: 'Cancel Booking',
       cancelLabel: 'Keep Booking',
       isDestructive: true,

@@ -4,13 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
+import { LoadFailure } from '../../../components/booking/LoadFailure';
 import { EmptyState } from '../../../components/EmptyState';
 import { LoadingState } from '../../../components/LoadingState';
 import { ScrollArea } from '../../../components/ScrollArea';
 import { countActiveFilters } from '../../../domain/booking/clubSearch';
 import type { ClubSearch } from '../../../hooks/useClubSearch';
 import { spacing } from '../../../theme/tokens';
-import { LoadFailure } from '../LoadFailure';
 import { ClubList } from './ClubList';
 import { CompareBar } from './CompareBar';
 

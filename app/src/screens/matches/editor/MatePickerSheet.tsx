@@ -1,20 +1,15 @@
 import { nameSchema } from '@tanteo/contract';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
-import { Divider } from '../../../components/Divider';
-import { TextField } from '../../../components/form/TextField';
 import { ListRow } from '../../../components/ListRow';
-import { VirtualList } from '../../../components/ScrollArea';
+import { SearchSheet } from '../../../components/SearchSheet';
 import { SelectionRow } from '../../../components/SelectionRow';
-import { Sheet } from '../../../components/Sheet';
 import { findMateByName, listActiveMates, searchMates } from '../../../domain/players/mates';
 import type { Mate } from '../../../domain/players/types';
 import { useGuardedClose } from '../../../hooks/useUnsavedChanges';
 import { useServices } from '../../../services/ServicesContext';
-import { spacing } from '../../../theme/tokens';
 
 type MatePickerSheetProps = {
   title: string;
@@ -46,9 +41,8 @@ export function MatePickerSheet(props: MatePickerSheetProps): ReactNode {
   }
 
   return (
-    <Sheet
+    <SearchSheet
       title={title}
-      isScrollable={false}
       onClose={handleClose}
       footer={
         isOptional &&
@@ -57,54 +51,39 @@ export function MatePickerSheet(props: MatePickerSheetProps): ReactNode {
           <Button variant="neutral" label={`Remove ${title}`} onPress={() => onSelect(null)} />
         )
       }
-    >
-      <View style={styles.inset}>
-        <TextField
-          label="Name"
-          placeholder={activeMates.length > 0 ? 'Search, or type a new name' : 'Type a name'}
-          errorMessage={isBlank ? undefined : parsedName.error?.issues[0]?.message}
-          value={text}
-          onChangeText={setText}
-          onSubmitEditing={selectTypedName}
-          autoFocus={activeMates.every((mate) => getRoleLabel(mate.id) !== undefined)}
-          autoCapitalize="words"
-          autoCorrect={false}
-          returnKeyType="done"
+      searchField={{
+        label: 'Name',
+        placeholder: activeMates.length > 0 ? 'Search, or type a new name' : 'Type a name',
+        errorMessage: isBlank ? undefined : parsedName.error?.issues[0]?.message,
+        value: text,
+        onChangeText: setText,
+        onSubmitEditing: selectTypedName,
+        autoFocus: activeMates.every((mate) => getRoleLabel(mate.id) !== undefined),
+        autoCapitalize: 'words',
+        returnKeyType: 'done',
+      }}
+      data={listedMates}
+      keyExtractor={(mate) => mate.id}
+      renderItem={({ item: mate }) => (
+        <SelectionRow
+          role="radio"
+          title={mate.name}
+          subtitle={getRoleLabel(mate.id)}
+          leading={<Avatar name={mate.name} size={36} />}
+          isSelected={mate.id === selectedMate?.id}
+          onPress={() => onSelect(mate)}
         />
-      </View>
-      <VirtualList
-        data={listedMates}
-        keyExtractor={(mate) => mate.id}
-        renderItem={({ item: mate }) => (
-          <SelectionRow
-            role="radio"
-            title={mate.name}
-            subtitle={getRoleLabel(mate.id)}
-            leading={<Avatar name={mate.name} size={36} />}
-            isSelected={mate.id === selectedMate?.id}
-            onPress={() => onSelect(mate)}
+      )}
+      ListFooterComponent={
+        parsedName.success && !namedMate ? (
+          <ListRow
+            icon="person-add"
+            title={`Add ${parsedName.data}`}
+            subtitle="New mate"
+            onPress={selectTypedName}
           />
-        )}
-        ItemSeparatorComponent={Divider}
-        ListFooterComponent={
-          parsedName.success && !namedMate ? (
-            <ListRow
-              icon="person-add"
-              title={`Add ${parsedName.data}`}
-              subtitle="New mate"
-              onPress={selectTypedName}
-            />
-          ) : null
-        }
-        contentContainerStyle={styles.inset}
-        style={styles.list}
-      />
-    </Sheet>
+        ) : null
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  inset: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-  // A preferred height keeps the field still while typing shortens the list.
-  list: { flexBasis: 340 },
-});

@@ -3,6 +3,7 @@ import { Keyboard, type TextInput } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { FieldError } from '../../../components/form/FieldError';
 import { Column, Row } from '../../../components/Layout';
 import { isNextSetExpected, type ResultFormValues } from '../../../domain/matches/resultForm';
 import type { Match } from '../../../domain/matches/types';
@@ -12,7 +13,6 @@ import { TEAMS } from '../../../domain/scoring/types';
 import { TEAM_LABELS } from '../../../format/matchLabels';
 import { useTeamNames } from '../../../hooks/useTeamNames';
 import { TEAM_COLORS } from '../../../theme/teamColors';
-import { FieldError } from '../FieldError';
 import { CountsRow } from './CountsRow';
 
 type SetInputs = ResultFormValues['sets'];

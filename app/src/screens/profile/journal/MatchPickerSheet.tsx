@@ -1,22 +1,17 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Divider } from '../../../components/Divider';
-import { TextField } from '../../../components/form/TextField';
 import { ResultBadge } from '../../../components/match/ResultBadge';
-import { VirtualList } from '../../../components/ScrollArea';
+import { SearchSheet } from '../../../components/SearchSheet';
 import { SelectionRow } from '../../../components/SelectionRow';
 import { Sheet } from '../../../components/Sheet';
 import { createMatchIndex, searchItems } from '../../../domain/journal/search';
 import type { CompletedMatch } from '../../../domain/matches/types';
-import { formatRelativeDay } from '../../../format/dates';
+import { formatMonth, formatRelativeDay } from '../../../format/dates';
 import { formatMatchOutcome } from '../../../format/journalLabels';
-import { formatMonth } from '../../../format/progressLabels';
 import { useToday } from '../../../hooks/useClock';
 import { usePlayerHistory } from '../../../hooks/usePlayerHistory';
 import { useTeamNames } from '../../../hooks/useTeamNames';
-import { spacing } from '../../../theme/tokens';
 
 const TITLE = 'Link a Match';
 
@@ -45,34 +40,27 @@ export function MatchPickerSheet({
     );
   }
   return (
-    <Sheet title={TITLE} onClose={onClose} isScrollable={false}>
-      <View style={styles.inset}>
-        <TextField
-          label="Search matches"
-          placeholder="A player, a month or a year"
-          value={query}
-          onChangeText={setQuery}
-          autoCorrect={false}
-          returnKeyType="search"
+    <SearchSheet
+      title={TITLE}
+      onClose={onClose}
+      searchField={{
+        label: 'Search matches',
+        placeholder: 'A player, a month or a year',
+        value: query,
+        onChangeText: setQuery,
+      }}
+      data={searchItems(index, query)}
+      renderItem={({ item: match }) => (
+        <MatchOption
+          match={match}
+          isSelected={match.id === selectedMatchId}
+          onPress={() => onSelect(match.id)}
         />
-      </View>
-      <VirtualList
-        data={searchItems(index, query)}
-        renderItem={({ item: match }) => (
-          <MatchOption
-            match={match}
-            isSelected={match.id === selectedMatchId}
-            onPress={() => onSelect(match.id)}
-          />
-        )}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <AppText color="secondaryText">No match found. Try one name, or a month.</AppText>
-        }
-        style={styles.list}
-        contentContainerStyle={styles.inset}
-      />
-    </Sheet>
+      )}
+      ListEmptyComponent={
+        <AppText color="secondaryText">No match found. Try one name, or a month.</AppText>
+      }
+    />
   );
 }
 
@@ -92,9 +80,3 @@ function MatchOption({ match, ...selectionProps }: MatchOptionProps): ReactNode 
     />
   );
 }
-
-const styles = StyleSheet.create({
-  inset: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  // A constant basis keeps the search field still while the number of results changes.
-  list: { flexBasis: 480 },
-});

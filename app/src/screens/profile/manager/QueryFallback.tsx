@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { LoadFailure } from '../../../components/booking/LoadFailure';
 import { LoadingState } from '../../../components/LoadingState';
 import type { RecoveringQuery } from '../../../hooks/useRecoveringQuery';
-import { LoadFailure } from '../../courts/LoadFailure';
 
 type QueryFallbackProps = {
   query: RecoveringQuery<unknown>;

@@ -3,7 +3,7 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Column, Row } from '../../../components/Layout';
-import { toClockTime } from '../../../domain/manager/openingHours';
+import { formatMinuteOfDay } from '../../../domain/calendar/clockTime';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import type { ColorName } from '../../../theme/colors';
 import { useTheme } from '../../../theme/ThemeContext';
@@ -60,7 +60,7 @@ export function Timeline({ rows, labelWidth, accessibilityLabel }: TimelineProps
       ))}
       <Row justify="space-between" style={{ marginLeft: labelWidth }}>
         {[firstMinute, middleMinute, lastMinute].map((minute) => (
-          <TimelineLabel key={minute} text={formatClockTime(toClockTime(minute))} />
+          <TimelineLabel key={minute} text={formatClockTime(formatMinuteOfDay(minute))} />
         ))}
       </Row>
     </Column>

@@ -12,7 +12,7 @@ import {
   listWeekDates,
 } from '../../../domain/progress/monthGrid';
 import type { ActiveDays } from '../../../domain/progress/sessions';
-import { formatMonth, formatWeekdayInitial } from '../../../format/progressLabels';
+import { formatMonth, formatWeekdayInitial } from '../../../format/dates';
 import { useToday } from '../../../hooks/useClock';
 import { GUTTER, spacing } from '../../../theme/tokens';
 import { CalendarDay } from './CalendarDay';

@@ -3,19 +3,13 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 
 import { SelectField } from '../../../components/form/SelectField';
 import { Column, Row } from '../../../components/Layout';
+import { toClockTime, toTimePickerValue } from '../../../domain/calendar/clockTime';
 import { parseLocalDate, toLocalDate } from '../../../domain/calendar/localDate';
-import { WEEKDAYS } from '../../../domain/manager/templateGroups';
-import { parseLocalDateTime, toClockTime } from '../../../domain/reminders/clockTime';
 import type { ReminderFormValues } from '../../../domain/reminders/reminderForm';
 import { findWeekday } from '../../../domain/reminders/schedule';
-import { formatWeekday } from '../../../format/managerLabels';
+import { WEEKDAY_OPTIONS } from '../../../format/dates';
 import { useToday } from '../../../hooks/useClock';
 import { useServices } from '../../../services/ServicesContext';
-
-/** A day without a clock change, on which the time picker accepts every time. */
-const TIME_PICKER_DATE = '2026-01-14';
-
-const WEEKDAY_OPTIONS = WEEKDAYS.map((value) => ({ value, label: formatWeekday(value) }));
 
 export function ScheduleFields({ control }: { control: Control<ReminderFormValues> }): ReactNode {
   const { DateTimeField } = useServices();
@@ -52,7 +46,7 @@ export function ScheduleFields({ control }: { control: Control<ReminderFormValue
         <DateTimeField
           label="Start time"
           mode="time"
-          value={parseLocalDateTime(TIME_PICKER_DATE, timeField.value)}
+          value={toTimePickerValue(timeField.value)}
           onChange={(time) => timeField.onChange(toClockTime(time))}
         />
       </Column>

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { SubmitButton } from '../../../../components/form/SubmitButton';
 import { FormTextField } from '../../../../components/form/TextField';
 import { Sheet } from '../../../../components/Sheet';
-import { formatSlotDate } from '../../../../format/bookingLabels';
+import { formatLongDay } from '../../../../format/dates';
 import { useManagedClubActions } from '../../../../hooks/useManagedClubActions';
 import { useGuardedClose } from '../../../../hooks/useUnsavedChanges';
 import { useEditorSubmission } from '../useEditorSubmission';
@@ -35,7 +35,7 @@ export function BlockSheet({ slot, onClose }: { slot: CourtSlot; onClose: () => 
       onClose={handleClose}
       footer={<SubmitButton label="Block Slot" error={error} onPress={submitBlock} />}
     >
-      <SlotRow slot={slot} subtitle={formatSlotDate(slot.localDate)} />
+      <SlotRow slot={slot} subtitle={formatLongDay(slot.localDate)} />
       <FormTextField
         control={control}
         name="note"

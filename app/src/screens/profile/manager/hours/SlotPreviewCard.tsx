@@ -5,7 +5,8 @@ import { Card } from '../../../../components/Card';
 import { CardHeader } from '../../../../components/CardHeader';
 import { Row } from '../../../../components/Layout';
 import { Pill } from '../../../../components/Pill';
-import { getSlotPlan, toClockTime } from '../../../../domain/manager/openingHours';
+import { formatMinuteOfDay } from '../../../../domain/calendar/clockTime';
+import { getSlotPlan } from '../../../../domain/manager/openingHours';
 import type { OpeningHours } from '../../../../domain/manager/templateGroups';
 import { formatQuantity } from '../../../../format/numbers';
 import { useTimeFormat } from '../../../../hooks/useTimeFormat';
@@ -24,7 +25,11 @@ export function SlotPreviewCard({ hours }: { hours: OpeningHours }): ReactNode {
       <CardHeader title={`${formatQuantity(startMinutes.length, 'slot')} a day on each court`} />
       <Row wrap gap={6}>
         {startMinutes.map((startMinute) => (
-          <Pill key={startMinute} label={formatClockTime(toClockTime(startMinute))} tone="accent" />
+          <Pill
+            key={startMinute}
+            label={formatClockTime(formatMinuteOfDay(startMinute))}
+            tone="accent"
+          />
         ))}
       </Row>
       <AppText variant="caption" color="secondaryText">

@@ -1,19 +1,16 @@
 import { SLOT_LENGTHS_MIN, type Court } from '@tanteo/contract';
-import { lightFormat, parse, startOfYear } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
 import { SegmentedField } from '../../../../components/form/SegmentedField';
 import { Column, Row } from '../../../../components/Layout';
-import { WEEKDAYS, type TemplateGroup } from '../../../../domain/manager/templateGroups';
-import { formatWeekday } from '../../../../format/managerLabels';
-import { useCurrentMinute } from '../../../../hooks/useClock';
+import { toClockTime, toTimePickerValue } from '../../../../domain/calendar/clockTime';
+import type { TemplateGroup } from '../../../../domain/manager/templateGroups';
+import { WEEKDAY_OPTIONS } from '../../../../format/dates';
 import { useServices } from '../../../../services/ServicesContext';
 import { GUTTER } from '../../../../theme/tokens';
 import { MultiChoiceField } from './MultiChoiceField';
 
-const CLOCK_TIME_PATTERN = 'HH:mm';
-const WEEKDAY_OPTIONS = WEEKDAYS.map((value) => ({ value, label: formatWeekday(value) }));
 const LENGTH_OPTIONS = SLOT_LENGTHS_MIN.map((value) => ({ value, label: `${value} min` }));
 
 /** The error of `close` depends on the other hours, so a change to them validates it again. */
@@ -67,17 +64,15 @@ type ClockTimeFieldProps = {
 function ClockTimeField({ control, name, label }: ClockTimeFieldProps): ReactNode {
   const { DateTimeField } = useServices();
   const { field, fieldState } = useController({ control, name, rules: HOURS_RULES });
-  // The picker needs a date. Unlike today, 1 January never skips an hour for a clock change.
-  const referenceDate = startOfYear(useCurrentMinute());
 
   return (
     <Column fill>
       <DateTimeField
         label={label}
         mode="time"
-        value={parse(field.value, CLOCK_TIME_PATTERN, referenceDate)}
+        value={toTimePickerValue(field.value)}
         errorMessage={fieldState.error?.message}
-        onChange={(date) => field.onChange(lightFormat(date, CLOCK_TIME_PATTERN))}
+        onChange={(date) => field.onChange(toClockTime(date))}
       />
     </Column>
   );

@@ -5,9 +5,11 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../../../components/AppText';
 import { Card } from '../../../../components/Card';
 import { CardHeader } from '../../../../components/CardHeader';
+import { WEEKDAYS } from '../../../../domain/calendar/localDate';
 import { countWeeklySlots, getSlotPlan } from '../../../../domain/manager/openingHours';
-import { getHoursKey, WEEKDAYS } from '../../../../domain/manager/templateGroups';
-import { formatWeekday, formatWeeklySlots } from '../../../../format/managerLabels';
+import { getHoursKey } from '../../../../domain/manager/templateGroups';
+import { formatWeekday } from '../../../../format/dates';
+import { formatWeeklySlots } from '../../../../format/managerLabels';
 import { formatQuantity } from '../../../../format/numbers';
 import { Timeline, type TimelineSegment } from '../Timeline';
 

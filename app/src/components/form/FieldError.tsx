@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '../../components/AppText';
+import { AppText } from '../AppText';
 
-/** The error of several inputs that are validated together. */
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
   if (message === undefined) return null;
 

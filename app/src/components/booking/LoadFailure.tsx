@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '../../api/errorMessages';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../EmptyState';
 
 type LoadFailureProps = { title: string; error: Error; onRetry: () => Promise<unknown> };
 

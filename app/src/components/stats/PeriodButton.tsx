@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import { Chip } from '../../../components/Chip';
-import { createOptions } from '../../../components/option';
-import { OptionSheet } from '../../../components/OptionSheet';
-import { PERIOD_LABELS, PERIODS, type Period } from '../../../domain/statistics/period';
+import { Chip } from '../Chip';
+import { createOptions } from '../option';
+import { OptionSheet } from '../OptionSheet';
+import { PERIOD_LABELS, PERIODS, type Period } from '../../domain/statistics/period';
 
 const PERIOD_OPTIONS = createOptions(PERIODS, PERIOD_LABELS);
 
