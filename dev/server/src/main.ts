@@ -28,7 +28,9 @@ async function openStorage(databaseUrl: string | undefined): Promise<Storage> {
     return createMemoryStorage();
   }
   const { host, pathname } = new URL(databaseUrl);
-  console.log(`Storage: PostgreSQL at ${host}${pathname}`);
+  console.log(
+    `Storage: PostgreSQL at ${host}${pathname}. Sample clubs are added if it has no club.`,
+  );
   await migrateDatabase(databaseUrl);
   return createPostgresStorage(databaseUrl);
 }

@@ -1,6 +1,7 @@
 import type { Club, Slot } from '@tanteo/contract';
 import { createBooking } from '@tanteo/server/bookings/playerBookings';
-import type { Dependencies } from '@tanteo/server/dependencies';
+import { searchClubs } from '@tanteo/server/clubs/searchClubs';
+import type { Dependencies, Storage } from '@tanteo/server/dependencies';
 import { createBlock } from '@tanteo/server/manager/clubBookings';
 import { replaceCourts, replaceSlotTemplates } from '@tanteo/server/manager/clubSetup';
 import { createClub } from '@tanteo/server/manager/ownership';
@@ -15,21 +16,28 @@ const BOOKED_CLUB_COUNT = 4;
 const BOOKED_SLOT_INTERVAL = 5;
 const BLOCK_INTERVAL = 4;
 
-async function findOrSeedClub(dependencies: Dependencies, sample: SampleClub): Promise<Club> {
+async function hasClubs(storage: Storage): Promise<boolean> {
+  const { clubs } = await searchClubs(storage, { lat: 0, lon: 0 });
+  return clubs.length > 0;
+}
+
+async function findClub(
+  { users, clubs }: Storage,
+  managerEmail: string,
+): Promise<Club | undefined> {
+  const manager = await users.lockByEmail(managerEmail);
+  return manager && clubs.findByManager(manager.id);
+}
+
+async function seedClub(dependencies: Dependencies, sample: SampleClub): Promise<void> {
   const { storage } = dependencies;
   const manager = await storage.users.findOrCreate(sample.managerEmail);
-  const existingClub = await storage.clubs.findByManager(manager.id);
-  if (existingClub) {
-    return existingClub;
-  }
-
-  const club = await createClub(storage, sample.profile, sample.managerEmail);
+  await createClub(storage, sample.profile, sample.managerEmail);
   const courts = await replaceCourts(dependencies, manager.id, sample.courts);
   const templates = courts.flatMap(({ id }) =>
     range(7).map((weekday) => ({ courtId: id, weekday, ...sample.hours })),
   );
   await replaceSlotTemplates(storage, manager.id, templates);
-  return club;
 }
 
 async function listFreeEveningSlots(
@@ -93,15 +101,26 @@ async function seedTestPlayerBookings(dependencies: Dependencies, clubId: string
   }
 }
 
-/** Adds only what is missing, through the server's own rules, so it can run at every start. */
+/**
+ * Runs at every start, through the server's own rules. Clubs are added only to storage that has
+ * none, so that a database of real clubs stays free of them. Bookings are added when they run out.
+ */
 export async function seedSampleData(dependencies: Dependencies): Promise<void> {
-  await dependencies.storage.users.findOrCreate(TEST_LOGINS.secondPlayer);
-  for (const [clubIndex, sample] of SAMPLE_CLUBS.entries()) {
-    const club = await findOrSeedClub(dependencies, sample);
-    if (clubIndex < BOOKED_CLUB_COUNT) {
-      await seedClubBookings(dependencies, club.id, clubIndex);
+  const { storage } = dependencies;
+  if (!(await hasClubs(storage))) {
+    await storage.users.findOrCreate(TEST_LOGINS.secondPlayer);
+    for (const sample of SAMPLE_CLUBS) {
+      await seedClub(dependencies, sample);
     }
-    if (sample.managerEmail === TEST_LOGINS.manager) {
+  }
+
+  for (const [clubIndex, { managerEmail }] of SAMPLE_CLUBS.slice(0, BOOKED_CLUB_COUNT).entries()) {
+    const club = await findClub(storage, managerEmail);
+    if (!club) {
+      continue;
+    }
+    await seedClubBookings(dependencies, club.id, clubIndex);
+    if (managerEmail === TEST_LOGINS.manager) {
       await seedTestPlayerBookings(dependencies, club.id);
     }
   }
