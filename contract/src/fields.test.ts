@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { decimalTextSchema, nameSchema } from './fields';
+import { countryCodeSchema, decimalTextSchema, instantSchema, nameSchema } from './fields';
 
 test.each([
   ['40.42', 40.42],
@@ -24,3 +24,16 @@ test('trims a name and keeps accents and emoji', () => {
 test('rejects a name with a line break inside', () => {
   expect(() => nameSchema.parse('Club\nCentro')).toThrow('Use a single line of plain text');
 });
+
+test('reads the country code UK as GB', () => {
+  expect(countryCodeSchema.parse('uk')).toBe('GB');
+});
+
+test.each(['2027-06-08T18:00Z', 'tomorrow'])(
+  'names the form that the instant "%s" lacks',
+  (text) => {
+    expect(instantSchema.safeParse(text).error?.issues).toMatchObject([
+      { message: 'Use the form 2027-06-08T18:00:00+02:00' },
+    ]);
+  },
+);

@@ -42,11 +42,12 @@ export const emailSchema = z
   .max(254, 'Use at most 254 characters')
   .pipe(z.email('Enter a valid email address'));
 
-/** ISO 3166-1 alpha-2. */
+/** ISO 3166-1 alpha-2, in which the United Kingdom is GB. */
 export const countryCodeSchema = z
   .string()
   .trim()
   .toUpperCase()
+  .overwrite((code) => (code === 'UK' ? 'GB' : code))
   .regex(/^[A-Z]{2}$/, 'Use a two-letter country code, such as ES');
 
 const LATITUDE_MESSAGE = 'Enter a latitude from -90 to 90';
@@ -62,11 +63,15 @@ export const timeZoneSchema = z
 
 const YEAR_MESSAGE = 'Use a year from 2000 to 2999';
 
-/** ISO 8601. Requests may carry any offset; responses are in UTC. */
-export const instantSchema = z.iso.datetime({ offset: true }).startsWith('2', YEAR_MESSAGE);
+/** RFC 3339. Requests may carry any offset; responses are in UTC. */
+export const instantSchema = z.iso
+  .datetime({ offset: true, abort: true, error: 'Use the form 2027-06-08T18:00:00+02:00' })
+  .startsWith('2', YEAR_MESSAGE);
 
 /** YYYY-MM-DD in the club's time zone. */
-export const localDateSchema = z.iso.date().startsWith('2', YEAR_MESSAGE);
+export const localDateSchema = z.iso
+  .date({ abort: true, error: 'Enter a date as YYYY-MM-DD' })
+  .startsWith('2', YEAR_MESSAGE);
 
 /** HH:mm in the club's time zone. */
 export const localTimeSchema = z.iso.time({ precision: -1, error: 'Enter a time as HH:mm' });

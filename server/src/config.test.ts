@@ -32,6 +32,7 @@ test.each([
   ['AUTH_SECRET', 'short'],
   ['PORT', 'http'],
   ['TRUST_PROXY', 'true'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
   ['RATE_LIMIT_PER_MINUTE', '0'],
 ])('names %s when it is "%s"', (name, value) => {
   expect(() => parseWith({ [name]: value })).toThrow(`${name}: `);

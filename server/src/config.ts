@@ -4,10 +4,12 @@ function createUrlSchema(protocol: RegExp, example: string): z.ZodURL {
   return z.url({ protocol, error: `must be a URL such as ${example}` });
 }
 
-const proxyAddressSchema = z.union(
-  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])],
-  'must list IP addresses, CIDR ranges, "loopback" or "uniquelocal", separated by commas',
-);
+const proxyAddressSchema = z
+  .union(
+    [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])],
+    'must list IP addresses, CIDR ranges, "loopback" or "uniquelocal", separated by commas',
+  )
+  .refine((address) => !address.endsWith('/0'), 'must not trust every address');
 
 export const settingsSchema = z.object({
   DATABASE_URL: createUrlSchema(/^postgres(ql)?$/, 'postgres://user:password@host:5432/tanteo'),

@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import Fastify, { type FastifyInstance, type FastifyRequest, LogController } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
@@ -10,7 +10,8 @@ import type { Dependencies } from './dependencies';
 import { healthRoutes } from './health/routes';
 import { ApiError } from './http/ApiError';
 import { createErrorHandler, MAX_BODY_BYTES } from './http/errorHandler';
-import { createLoggerOptions, logResponse, type LogStream } from './http/logging';
+import { createLoggerOptions, type LogStream, RequestLogController } from './http/logging';
+import { startResponseTimeout } from './http/responseTimeout';
 import { addSecurityHeaders } from './http/securityHeaders';
 import { managerBookingRoutes } from './manager/bookingRoutes';
 import { managerClubRoutes } from './manager/clubRoutes';
@@ -40,11 +41,12 @@ export function createServer(options: ServerOptions): FastifyInstance {
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
     trustProxy,
     logger: logStream && createLoggerOptions(logStream),
-    logController: new LogController({ disableRequestLogging: true }),
+    logController: new RequestLogController(),
     frameworkErrors: handleError,
     return503OnClosing: false,
   });
 
+  server.removeContentTypeParser('text/plain');
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler<z.ZodType>(({ schema }) => {
     const compiledSchema = z.compile(schema);
@@ -56,7 +58,7 @@ export function createServer(options: ServerOptions): FastifyInstance {
   });
   server.addHook('onRequest', removeEmptyBodyContentType);
   server.addHook('onRequest', addSecurityHeaders);
-  server.addHook('onResponse', logResponse);
+  server.addHook('onRequest', startResponseTimeout);
   server.decorateRequest('account');
 
   server.register(rateLimit, {

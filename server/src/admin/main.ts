@@ -1,11 +1,10 @@
-import { basename, resolve } from 'node:path';
-
+import { readDatabaseUrl } from '../config';
+import { migrateDatabase } from '../database/migrateDatabase';
 import { createPostgresStorage } from '../database/postgresStorage';
 import { createClub } from '../manager/ownership';
 import { importPostalCodes } from '../postalCodes/importPostalCodes';
 import { runCommand } from '../runCommand';
 import { parseClubOptions } from './parseClubOptions';
-import { prepareDatabase } from './prepareDatabase';
 
 const USAGE = `Usage: npm run admin -- COMMAND
 
@@ -14,6 +13,13 @@ Commands:
               --time-zone Europe/Madrid --manager-email EMAIL
   import-postal-codes FILE...    GeoNames postal code files, .txt or .txt.gz`;
 
+/** Migrates the database, so that commands work before the first start, and returns its URL. */
+async function prepareDatabase(): Promise<string> {
+  const databaseUrl = readDatabaseUrl();
+  await migrateDatabase(databaseUrl);
+  return databaseUrl;
+}
+
 async function runCreateClub(args: string[]): Promise<void> {
   const { profile, managerEmail } = parseClubOptions(args);
   const storage = createPostgresStorage(await prepareDatabase());
@@ -21,15 +27,13 @@ async function runCreateClub(args: string[]): Promise<void> {
   console.log(`Created club ${club.id} (${club.name}), managed by ${managerEmail}.`);
 }
 
-async function runImportPostalCodes(args: string[]): Promise<void> {
-  if (args.length === 0) {
+async function runImportPostalCodes(filePaths: string[]): Promise<void> {
+  if (filePaths.length === 0) {
     throw new Error('import-postal-codes requires at least one FILE');
   }
-  // npm changes to the package's directory, and records the operator's in INIT_CWD.
-  const filePaths = args.map((path) => resolve(process.env.INIT_CWD ?? '.', path));
   const databaseUrl = await prepareDatabase();
   const codeCount = await importPostalCodes(databaseUrl, filePaths, (filePath, placeCount) =>
-    console.log(`${basename(filePath)}: ${placeCount} places read`),
+    console.log(`${filePath}: ${placeCount} places read`),
   );
   console.log(`Imported ${codeCount} postal codes.`);
 }

@@ -32,7 +32,8 @@ export function parseClubOptions(args: string[]): { profile: ClubProfile; manage
   if (!result.success) {
     const problems = result.error.issues.map(({ path, message }) => {
       const name = path.join();
-      return name ? `--${name}: ${name in values ? message : 'is required'}` : message;
+      const problem = typeof values[name] === 'string' ? message : 'requires a value';
+      return name ? `--${name}: ${problem}` : message;
     });
     throw new Error(['Invalid options', ...problems].join('\n  '));
   }

@@ -1,5 +1,6 @@
-import type { Club } from '@tanteo/contract';
+import type { Club, ClubDetail } from '@tanteo/contract';
 
+import type { Repositories } from '../dependencies';
 import { ApiError } from '../http/ApiError';
 import type { ClubRepository } from './types';
 
@@ -9,4 +10,11 @@ export async function getClub(clubs: ClubRepository, clubId: string): Promise<Cl
     throw new ApiError('not_found', `Club ${clubId} does not exist`);
   }
   return club;
+}
+
+export async function getClubDetail(
+  { clubs, courts }: Repositories,
+  clubId: string,
+): Promise<ClubDetail> {
+  return { ...(await getClub(clubs, clubId)), courts: await courts.listByClub(clubId) };
 }

@@ -7,7 +7,7 @@ import {
 
 import type { RouteModule } from '../http/types';
 import { getSlotGrid } from '../slots/getSlotGrid';
-import { getClub } from './getClub';
+import { getClubDetail } from './getClub';
 import { searchClubs } from './searchClubs';
 
 // Search and the grid return long lists with no private field. The contract's types check them,
@@ -22,10 +22,7 @@ export const clubRoutes: RouteModule = async (server, dependencies) => {
   server.get(
     '/clubs/:id',
     { schema: { params: idParamsSchema, response: { 200: clubDetailSchema } } },
-    async ({ params }) => ({
-      ...(await getClub(storage.clubs, params.id)),
-      courts: await storage.courts.listByClub(params.id),
-    }),
+    ({ params }) => getClubDetail(storage, params.id),
   );
 
   server.get(

@@ -9,12 +9,11 @@ import { ApiError } from '../http/ApiError';
 
 export type Database = NodePgDatabase;
 
-// Together below the app's 10 s request timeout, so that the app receives the 503.
 const CONNECTION_TIMEOUT_MS = 5000;
 const SOCKET_TIMEOUT_MS = 4500;
 
-/** Connection, invalid transaction state, authorization, missing database, resources, shutdown. */
-const OUTAGE_SQLSTATE = /^(08|25|28|3D|53|57)/;
+/** Connection, transaction state, authorization, missing database, deadlock, resources, shutdown. */
+const OUTAGE_SQLSTATE = /^(08|25|28|3D|40|53|57)/;
 
 class ConnectionError extends Error {
   constructor(cause: unknown) {

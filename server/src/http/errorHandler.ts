@@ -27,7 +27,10 @@ function toErrorResponse(error: FastifyError, storage: Storage): ErrorResponse {
   if (error.validation) {
     return { code: 'invalid_request', message: describeValidationError(error) };
   }
-  if (error.statusCode === ERROR_STATUS_CODES.payload_too_large) {
+  if (error.code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') {
+    return { code: 'invalid_request', message: 'Content-Type must be application/json' };
+  }
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return { code: 'payload_too_large', message: `body exceeds ${MAX_BODY_BYTES} bytes` };
   }
   if (error.statusCode && error.statusCode < 500) {

@@ -1,4 +1,9 @@
-import type { FastifyLoggerOptions, FastifyReply, FastifyRequest } from 'fastify';
+import {
+  type FastifyLoggerOptions,
+  type FastifyReply,
+  type FastifyRequest,
+  LogController,
+} from 'fastify';
 
 export type LogStream = { write(line: string): void };
 
@@ -24,7 +29,20 @@ export function createLoggerOptions(stream: LogStream): FastifyLoggerOptions {
   return { stream, serializers: { err: serializeError, req: serializeRequest } };
 }
 
-export async function logResponse(request: FastifyRequest, reply: FastifyReply): Promise<void> {
-  const durationMs = Math.round(reply.elapsedTime);
-  request.log.info({ req: request, statusCode: reply.statusCode, durationMs }, 'Request completed');
+/** Writes one line a request, in place of Fastify's lines. */
+export class RequestLogController extends LogController {
+  constructor() {
+    super({ disableRequestLogging: true });
+  }
+
+  override requestCompleted(_error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+    const { statusCode, elapsedTime } = reply;
+    const durationMs = Math.round(elapsedTime);
+    request.log.info({ req: request, statusCode, durationMs }, 'Request completed');
+  }
+
+  /** Fastify's warning quotes the URL. */
+  override replyAlreadySent(_error: unknown, request: FastifyRequest): void {
+    request.log.warn({ req: request }, 'The handler finished after the response timeout');
+  }
 }

@@ -21,7 +21,7 @@ export function buildCancellationMail(to: string, booking: Booking, reason: stri
   const hours = `${booking.localStartTime}–${booking.localEndTime}`;
   return {
     to,
-    subject: `${booking.clubName} cancelled your booking`,
+    subject: 'The club cancelled your padel booking',
     text: [
       `${booking.clubName} cancelled your booking of ${booking.courtName} on ${day}, ${hours}.`,
       `Reason: ${reason}`,

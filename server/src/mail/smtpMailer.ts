@@ -1,10 +1,15 @@
 import { withTimeout } from 'es-toolkit';
-import { createTransport } from 'nodemailer';
+import { createTransport, type NodemailerError } from 'nodemailer';
 
+import { RecipientRejectedError } from './RecipientRejectedError';
 import type { Mailer } from './types';
 
-// Below the app's 10 s request timeout, so that the app receives the 503.
+// Below RESPONSE_TIMEOUT_MS, so that the 503 names the mail server.
 const SEND_TIMEOUT_MS = 6000;
+
+function throwSendError(error: NodemailerError): never {
+  throw error.command === 'RCPT TO' && error.permanent ? new RecipientRejectedError(error) : error;
+}
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport({
@@ -17,7 +22,10 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   return {
     async sendMail(mail) {
       // The transport's timeouts close the socket, but each one covers a single SMTP step.
-      await withTimeout(() => transport.sendMail({ ...mail, from }), SEND_TIMEOUT_MS);
+      await withTimeout(
+        () => transport.sendMail({ ...mail, from }).catch(throwSendError),
+        SEND_TIMEOUT_MS,
+      );
     },
   };
 }

@@ -8,12 +8,26 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
 import { deliverMail } from '../mail/deliverMail';
 import { buildCancellationMail } from '../mail/messages';
+import { RecipientRejectedError } from '../mail/RecipientRejectedError';
 import { ClubClock } from '../slots/ClubClock';
 import { getEnclosingStartRange } from '../slots/wallTime';
 
 function assertOwnClub(target: { clubId: string; courtId: string }, managedClubId: string): void {
   if (target.clubId !== managedClubId) {
     throw new ApiError('forbidden', `Court ${target.courtId} belongs to another club`);
+  }
+}
+
+function assertNotStarted({ start }: ClubBooking, now: Date): void {
+  if (!isAfter(start, now)) {
+    throw new ApiError('booking_started', `A club can cancel only before the start at ${start}`);
+  }
+}
+
+/** A closed mailbox must not make its bookings permanent. The app still shows the cancellation. */
+function ignoreRejectedRecipient(error: ApiError): void {
+  if (!(error.cause instanceof RecipientRejectedError)) {
+    throw error;
   }
 }
 
@@ -47,13 +61,12 @@ export async function cancelClubBooking(
   if (booking.status === 'cancelled') {
     return booking;
   }
-  if (!isAfter(booking.start, getNow())) {
-    throw new ApiError('booking_started', 'A club can cancel a booking only before its start');
-  }
+  assertNotStarted(booking, getNow());
 
   // The mail goes first: if it fails, the booking stays, and no player loses a court unnotified.
   if (booking.playerEmail) {
-    await deliverMail(mailer, buildCancellationMail(booking.playerEmail, booking, reason));
+    const mail = buildCancellationMail(booking.playerEmail, booking, reason);
+    await deliverMail(mailer, mail).catch(ignoreRejectedRecipient);
   }
   await bookings.cancel(bookingId, { cancelledBy: 'club', cancellationReason: reason });
   return getBooking(bookings, { id: bookingId });
@@ -80,10 +93,12 @@ export function createBlock(
 }
 
 export async function releaseBlock(
-  { storage: { bookings } }: Dependencies,
+  { storage: { bookings }, getNow }: Dependencies,
   clubId: string,
   blockId: string,
 ): Promise<void> {
-  assertOwnClub(await getBooking(bookings, { id: blockId, kind: 'block' }), clubId);
+  const block = await getBooking(bookings, { id: blockId, kind: 'block' });
+  assertOwnClub(block, clubId);
+  assertNotStarted(block, getNow());
   await bookings.cancel(blockId, { cancelledBy: 'club', cancellationReason: null });
 }

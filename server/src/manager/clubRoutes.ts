@@ -10,12 +10,8 @@ import {
 
 import { createManagerHook, getManagedClubId } from '../auth/authentication';
 import type { RouteModule } from '../http/types';
-import {
-  getManagedClub,
-  replaceCourts,
-  replaceSlotTemplates,
-  updateClubProfile,
-} from './clubSetup';
+import { getManagedClub, updateClubProfile } from './clubProfile';
+import { replaceCourts, replaceSlotTemplates } from './clubSetup';
 import { transferClub } from './ownership';
 
 export const managerClubRoutes: RouteModule = async (server, dependencies) => {
@@ -29,7 +25,7 @@ export const managerClubRoutes: RouteModule = async (server, dependencies) => {
   server.put(
     '/club',
     { schema: { body: clubProfileSchema, response: { 200: managedClubSchema } } },
-    ({ account, body }) => updateClubProfile(storage, account.id, body),
+    ({ account, body }) => updateClubProfile(dependencies, account.id, body),
   );
 
   server.put(

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ClubProfile, Court, CourtInput, ManagedClub, SlotTemplate } from '@tanteo/contract';
+import type { Court, CourtInput, SlotTemplate } from '@tanteo/contract';
 import { differenceBy } from 'es-toolkit';
 
-import { getClub } from '../clubs/getClub';
 import type { Dependencies, Repositories, Storage } from '../dependencies';
 import { ApiError } from '../http/ApiError';
 import { lockManagedClub } from './ownership';
@@ -13,29 +12,6 @@ function assertOwnCourts(courtIds: string[], ownCourts: Court[]): void {
   if (foreignCourtId) {
     throw new ApiError('forbidden', `Court ${foreignCourtId} is not a court of this club`);
   }
-}
-
-export async function getManagedClub(
-  { clubs, courts, slotTemplates }: Repositories,
-  clubId: string,
-): Promise<ManagedClub> {
-  return {
-    ...(await getClub(clubs, clubId)),
-    courts: await courts.listByClub(clubId),
-    slotTemplates: await slotTemplates.listByClub(clubId),
-  };
-}
-
-export function updateClubProfile(
-  storage: Storage,
-  managerId: string,
-  profile: ClubProfile,
-): Promise<ManagedClub> {
-  return storage.runTransaction(async (repositories) => {
-    const club = await lockManagedClub(repositories.clubs, managerId);
-    await repositories.clubs.update(club.id, profile);
-    return getManagedClub(repositories, club.id);
-  });
 }
 
 async function removeCourts(

@@ -1,24 +1,27 @@
 import type { PostalLocation } from '@tanteo/contract';
 import { range } from 'es-toolkit';
 
-/** Each pattern skips the country's customary prefixes and captures the part that locates a code. */
+/**
+ * Each pattern skips the country's customary prefixes and captures the part that locates a code.
+ * One that ends in `(?!\d)` also accepts a town after the code.
+ */
 const CODE_PATTERNS: Record<string, RegExp> = {
-  AR: /^(?:AR)?[A-Z]?(\d{4})(?:[A-Z]{3})?$/,
-  AT: /^(?:AT?)?(\d{4})$/,
-  BE: /^(?:BE?)?(\d{4})$/,
-  DE: /^(?:DE?)?(\d{5})$/,
-  DK: /^(?:DK)?(\d{4})$/,
-  ES: /^(?:ES?)?(\d{5})$/,
-  FI: /^(?:FIN?)?(\d{5})$/,
-  FR: /^(?:FR?)?(\d{5})(?:[A-Z]+\d*)?$/,
+  AR: /^(?:AR|CPA?)?[A-Z]?(\d{4})(?!\d)/,
+  AT: /^(?:AT?)?(\d{4})(?!\d)/,
+  BE: /^(?:BE?)?(\d{4})(?!\d)/,
+  DE: /^(?:DE?|PLZ)?(\d{5})(?!\d)/,
+  DK: /^(?:DK)?(\d{4})(?!\d)/,
+  ES: /^(?:ES?|CP)?(\d{5})(?!\d)/,
+  FI: /^(?:FIN?)?(\d{5})(?!\d)/,
+  FR: /^(?:FR?|CP)?(\d{5})(?!\d)/,
   GB: /^(?:GB|UK)?([A-Z]{1,2}\d[A-Z\d]?(?:\d[A-Z]{2})?)$/,
-  IT: /^(?:IT?)?(\d{5})$/,
-  LU: /^(?:LU?)?(\d{4})$/,
-  MX: /^(?:MX|CP)?(\d{5})$/,
-  NL: /^(?:NL)?(\d{4}(?:[A-Z]{2})?)$/,
-  PT: /^(?:PT?)?(\d{4}(?:\d{3})?)$/,
-  SE: /^(?:SE?)?(\d{5})$/,
-  US: /^(?:[A-Z]{2})?(\d{5})(?:\d{4})?$/,
+  IT: /^(?:IT?|CAP)?(\d{5})(?!\d)/,
+  LU: /^(?:LU?)?(\d{4})(?!\d)/,
+  MX: /^(?:MX|CP)?(\d{5})(?!\d)/,
+  NL: /^(?:NL)?(\d{4}(?:[A-Z]{2})?)(?!\d)/,
+  PT: /^(?:PT?|CP)?(\d{4}(?:\d{3})?)(?!\d)/,
+  SE: /^(?:SE?)?(\d{5})(?!\d)/,
+  US: /^(?:[A-Z]{2}|ZIP)?(\d{5})(?:\d{4})?(?!\d)/,
 };
 
 /** Returns undefined if `postal` does not have the format of `country`. */
@@ -27,7 +30,7 @@ export function normalizePostalCode({ postal, country }: PostalLocation): string
   const compactCode = postal
     .normalize('NFKC')
     .toUpperCase()
-    .replace(/[\s.\p{Dash}]/gu, '');
+    .replace(/[\s.,()\p{Dash}]/gu, '');
   return compactCode.match(pattern)?.[1];
 }
 

@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
-import { PassThrough, pipeline } from 'node:stream';
+import { Duplex, PassThrough, pipeline } from 'node:stream';
+import { TextDecoderStream } from 'node:stream/web';
 import { createGunzip } from 'node:zlib';
 
 import { coordinatesTextSchema, countryCodeSchema, createTextSchema } from '@tanteo/contract';
@@ -18,13 +19,6 @@ const placeSchema = coordinatesTextSchema.extend({
 });
 
 type ParsedLine = { record: string[]; info: { lines: number } };
-
-async function* decodeUtf8(chunks: AsyncIterable<Buffer>): AsyncGenerator<string> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  for await (const chunk of chunks) {
-    yield decoder.decode(chunk, { stream: true });
-  }
-}
 
 /** Returns undefined for a place that GeoNames lists without coordinates. */
 function parsePlace({ record, info }: ParsedLine): PostalCodeRow | undefined {
@@ -63,7 +57,7 @@ function openLines(filePath: string): AsyncIterable<ParsedLine> {
   return pipeline(
     createReadStream(filePath),
     /\.gz$/i.test(filePath) ? createGunzip() : new PassThrough(),
-    decodeUtf8,
+    Duplex.fromWeb(new TextDecoderStream('utf-8', { fatal: true })),
     parse({
       delimiter: '\t',
       record_delimiter: ['\r\n', '\n', '\r'],

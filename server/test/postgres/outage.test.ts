@@ -1,8 +1,11 @@
+import { sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
+import { isOutageError } from '../../src/database/connection';
 import { buildError, startApi } from '../support/api';
 import { addClub, TUESDAY_18H } from '../support/builders';
+import { queryRows } from '../support/database';
 import { openPostgresStorage, testDatabase } from '../support/storage';
 import { OUTAGE_MODES, startTcpProxy } from '../support/tcpProxy';
 
@@ -51,4 +54,14 @@ test.each(OUTAGE_MODES)('rolls back a transaction whose database becomes %s', as
   await expect(transaction).rejects.toSatisfy(storage.isOutageError);
   proxy.setMode('forwarding');
   expect(await storage.users.lockByEmail(email)).toBeUndefined();
+});
+
+test.each([
+  ['deadlock_detected', true],
+  ['query_canceled', true],
+  ['unique_violation', false],
+])('%s counts as an outage: %s', async (conditionName, expectedResult) => {
+  const statement = sql.raw(`DO 'BEGIN RAISE ${conditionName}; END'`);
+
+  expect(await queryRows(testDatabase.url, statement).catch(isOutageError)).toBe(expectedResult);
 });

@@ -71,12 +71,19 @@ describe('POST /club/transfer', () => {
     expect(body).toMatchObject({ role: 'manager', club: { id: club.id, name: 'Centro' } });
   });
 
-  test('makes the former manager a player, who can delete the account', async () => {
+  test('makes the former manager a player', async () => {
     const { manager } = await setUpClub();
 
     const { body } = await manager.send('POST /club/transfer', { email: 'ana@players.test' });
 
     expect(body).toMatchObject({ role: 'player', club: null });
+  });
+
+  test('lets the former manager delete the account', async () => {
+    const { manager } = await setUpClub();
+
+    await manager.send('POST /club/transfer', { email: 'ana@players.test' });
+
     expect((await manager.send('DELETE /account')).status).toBe(204);
   });
 

@@ -46,6 +46,15 @@ describe('POST /club/bookings/:id/cancel', () => {
     );
   });
 
+  test("keeps the club's text out of the mail's subject", async () => {
+    const { api, cancelBooking } = await setUpCancellation();
+
+    await cancelBooking();
+
+    const mail = api.mailer.findLatestMail('ana@players.test');
+    expect(mail?.subject).toBe('The club cancelled your padel booking');
+  });
+
   test('has no further effect when repeated', async () => {
     const { api, cancelBooking } = await setUpCancellation();
     await cancelBooking();
@@ -106,6 +115,16 @@ describe('blocks', () => {
     await manager.send(`DELETE /club/blocks/${body.id}`);
 
     expect((await player.bookSlot(courtId, TUESDAY_18H)).status).toBe(201);
+  });
+
+  test('cannot be deleted once they have started', async () => {
+    const { api, manager, courtId } = await setUpClub();
+    const { body } = await manager.send('POST /club/blocks', { courtId, start: TUESDAY_18H });
+    api.setNow(TUESDAY_18H);
+
+    const response = await manager.send(`DELETE /club/blocks/${body.id}`);
+
+    expect(response).toMatchObject(buildError(422, 'booking_started'));
   });
 
   test("DELETE /club/blocks/:id does not match a player's booking", async () => {

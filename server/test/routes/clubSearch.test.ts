@@ -93,6 +93,12 @@ describe('GET /clubs by postal code', () => {
     expect(await searchClubNames(api, 'postal=08001&country=es')).toEqual(['Barcelona', 'Centro']);
   });
 
+  test('returns the place as the origin', async () => {
+    const { body } = await searchByPostalCode('ES', '28001');
+
+    expect(body.origin).toEqual({ placeName: 'Madrid', lat: 40.42, lon: -3.7 });
+  });
+
   test.each([
     ['ES', ' 28001 ', 'Madrid'],
     ['ES', '29001', 'Málaga'],
@@ -112,6 +118,12 @@ describe('GET /clubs by postal code', () => {
     ['BE', 'B-9000', 'Gent'],
     ['DK', 'DK-8000', 'Aarhus'],
     ['MX', 'C.P. 44100', 'Guadalajara'],
+    ['ES', 'C.P. 28001', 'Madrid'],
+    ['ES', '29001, Málaga', 'Málaga'],
+    ['IT', 'CAP 00184', 'Roma'],
+    ['AR', '(1425)', 'Buenos Aires'],
+    ['PT', '1000-001 Lisboa', 'Lisboa'],
+    ['NL', '1012 AB Amsterdam', 'Amsterdam'],
   ])('resolves %s "%s" to %s', async (country, postal, expectedPlaceName) => {
     const { body } = await searchByPostalCode(country, postal);
 
@@ -121,6 +133,7 @@ describe('GET /clubs by postal code', () => {
   test.each([
     ['ES', '99999', 'unknown_postal_code'],
     ['ES', '2800', 'unknown_postal_code'],
+    ['ES', '280011', 'unknown_postal_code'],
     ['ES', 'D-10117', 'unknown_postal_code'],
     ['ES', '%', 'unknown_postal_code'],
     ['GB', 'BZ1 1AA', 'unknown_postal_code'],

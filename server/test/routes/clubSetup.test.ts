@@ -23,6 +23,30 @@ describe('PUT /club', () => {
     expect(body.clubs).toMatchObject([{ distanceKm: 0 }]);
   });
 
+  test.each([
+    ['Atlantic/Canary', buildError(409, 'court_has_bookings')],
+    ['Europe/Paris', { status: 200 }],
+  ])('keeps the local time of a future booking: %s gets %j', async (timeZone, expectedResponse) => {
+    const { manager, player, booking } = await setUpBooking();
+
+    const response = await manager.send('PUT /club', { ...CLUB_PROFILE, timeZone });
+
+    expect(response).toMatchObject(expectedResponse);
+    expect((await player.send('GET /bookings')).body.bookings).toEqual([booking]);
+  });
+
+  test('changes the time zone of a club whose bookings are past', async () => {
+    const { api, manager } = await setUpBooking();
+    api.setNow('2027-06-09T08:00:00Z');
+
+    const { body } = await manager.send('PUT /club', {
+      ...CLUB_PROFILE,
+      timeZone: 'Europe/Lisbon',
+    });
+
+    expect(body.timeZone).toBe('Europe/Lisbon');
+  });
+
   test('ignores court counts in the body', async () => {
     const { manager } = await setUpClub();
 

@@ -1,9 +1,30 @@
-import { describe, expect, test, vi } from 'vitest';
+import { delay } from 'es-toolkit';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { type Api, buildError, startApi } from '../support/api';
 
 const SEARCH_URL = '/clubs?lat=40.4168&lon=-3.7038';
 const email = 'ana@players.test';
+
+async function searchWithQueryDuration(api: Api, durationMs: number) {
+  await api.server.ready();
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => {
+    vi.useRealTimers();
+  });
+  vi.spyOn(api.storage.clubs, 'listNearest').mockReturnValue(delay(durationMs).then(() => []));
+
+  const response = api.send(`GET ${SEARCH_URL}`);
+  await vi.advanceTimersByTimeAsync(durationMs);
+  return response;
+}
+
+test.each([
+  [8000, { status: 200 }],
+  [10_000, buildError(503, 'database_unavailable')],
+])('a request whose queries take %i ms gets %j', async (durationMs, expectedResponse) => {
+  expect(await searchWithQueryDuration(startApi(), durationMs)).toMatchObject(expectedResponse);
+});
 
 describe('the rate limit', () => {
   async function searchVia(api: Api, forwardedAddress: string) {
@@ -66,6 +87,15 @@ describe('the log', () => {
     expect(logLines.join()).not.toMatch(
       new RegExp(`${email}|\\b${code}\\b|${body.token}|40\\.4168`),
     );
+  });
+
+  test('holds no coordinates of a request that timed out', async () => {
+    const { api, logLines } = startLoggingApi();
+
+    await searchWithQueryDuration(api, 10_000);
+
+    expect(logLines.join()).toContain('after the response timeout');
+    expect(logLines.join()).not.toContain('40.4168');
   });
 
   test("omits an error's message, which can quote user data", async () => {

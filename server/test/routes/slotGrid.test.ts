@@ -154,3 +154,14 @@ describe('a club in Auckland', () => {
     expect(body.bookings).toMatchObject([{ localDate: '2027-06-08', localStartTime: '09:00' }]);
   });
 });
+
+test.each([
+  ['UTC', '09:00-10:30 2027-06-08T09:00Z'],
+  ['Asia/Kathmandu', '09:00-10:30 2027-06-08T03:15Z'],
+  ['America/St_Johns', '09:00-10:30 2027-06-08T11:30Z'],
+  ['Pacific/Honolulu', '09:00-10:30 2027-06-08T19:00Z'],
+])('the first slot of a club in %s is %s', async (timeZone, expectedSlot) => {
+  const { club } = await setUpClub({ timeZone });
+
+  expect((await club.listSlots('2027-06-08')).map(formatSlot)[0]).toBe(expectedSlot);
+});

@@ -3,6 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { createSmtpMailer } from '../../src/mail/smtpMailer';
 import { buildError, startApi } from '../support/api';
+import { addClub, TUESDAY_18H } from '../support/builders';
 import { startSmtpServer } from '../support/smtpServer';
 import { OUTAGE_MODES, startTcpProxy } from '../support/tcpProxy';
 
@@ -15,6 +16,7 @@ async function setUpSmtp() {
   const api = startApi({ mailer: createSmtpMailer(proxy.url, 'Tanteo <no-reply@tanteo.test>') });
 
   return {
+    api,
     proxy,
     messages,
     requestCode: () => api.send('POST /auth/code', { email }),
@@ -59,3 +61,22 @@ test('an undelivered code leaves the previous one valid', async () => {
 
   expect((await verifyReceivedCode()).status).toBe(200);
 });
+
+test.each([
+  [550, { status: 200, body: { status: 'cancelled' } }],
+  [450, buildError(503, 'mail_unavailable')],
+])(
+  "a club's cancellation whose recipient is rejected with %i gets %j",
+  async (responseCode, expectedResponse) => {
+    const { api } = await setUpSmtp();
+    const { manager, courtId } = await addClub(api);
+    const player = await api.signIn(`rejected${responseCode}@players.test`);
+    const { body } = await player.bookSlot(courtId, TUESDAY_18H);
+
+    const response = await manager.send(`POST /club/bookings/${body.id}/cancel`, {
+      reason: 'Rain',
+    });
+
+    expect(response).toMatchObject(expectedResponse);
+  },
+);

@@ -80,6 +80,20 @@ test('a body that is not JSON gets 400', async () => {
   expect(response.json().message).toContain('not valid JSON');
 });
 
+test.each(['text/plain', 'application/x-www-form-urlencoded'])(
+  'a body sent as %s gets 400 that names the header',
+  async (contentType) => {
+    const response = await startApi()
+      .server.inject()
+      .post('/auth/code')
+      .headers({ 'content-type': contentType })
+      .body('{"email":"ana@players.test"}');
+
+    expect(response.statusCode).toBe(400);
+    expect(response.json().message).toBe('Content-Type must be application/json');
+  },
+);
+
 test('a Content-Type without a body is ignored', async () => {
   const { api, player } = await setUpClub();
 

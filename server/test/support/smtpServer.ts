@@ -6,12 +6,19 @@ import { SMTPServer } from 'smtp-server';
 
 type SmtpInbox = { url: string; messages: string[]; close: () => Promise<void> };
 
-/** Starts an SMTP server on loopback. It accepts a message once `beforeAccept` has resolved. */
+/**
+ * Starts an SMTP server on loopback. It accepts a message once `beforeAccept` has resolved, and
+ * rejects a recipient such as rejected550@players.test with that response code.
+ */
 export async function startSmtpServer(beforeAccept?: () => Promise<unknown>): Promise<SmtpInbox> {
   const messages: string[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo({ address }, _session, callback) {
+      const responseCode = Number(address.match(/^rejected(\d+)@/)?.[1]);
+      callback(responseCode ? Object.assign(new Error('Rejected'), { responseCode }) : null);
+    },
     async onData(stream, _session, callback) {
       messages.push(await text(stream));
       await beforeAccept?.();
