@@ -1,8 +1,11 @@
 import concurrently from 'concurrently';
 import { lanNetworkSync } from 'lan-network';
+import { existsSync } from 'node:fs';
 
 const DEFAULT_API_PORT = '3000';
 const PREVIEW_URL = 'http://localhost:8082/';
+
+if (existsSync('.env')) process.loadEnvFile();
 
 const apiPort = process.env.PORT ?? DEFAULT_API_PORT;
 const phoneApiUrl =
