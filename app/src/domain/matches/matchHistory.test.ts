@@ -15,10 +15,19 @@ test('lists the live match first, then the planned ones by their start', () => {
   const { upcomingMatches } = groupWithFilter([
     buildPlannedMatch({ id: 'later', startAt: '2027-01-09T18:00:00.000Z' }),
     buildLiveMatch({ id: 'live' }),
-    buildPlannedMatch({ id: 'overdue', startAt: '2027-01-02T18:00:00.000Z' }),
+    buildPlannedMatch({ id: 'today', startAt: '2027-01-07T18:00:00.000Z' }),
   ]);
 
-  expect(listIds(upcomingMatches)).toEqual(['live', 'overdue', 'later']);
+  expect(listIds(upcomingMatches)).toEqual(['live', 'today', 'later']);
+});
+
+test('lists a planned match as overdue once its local day has passed', () => {
+  const { overdueMatches } = groupWithFilter([
+    buildPlannedMatch({ id: 'yesterday', startAt: '2027-01-07T07:59:00.000Z' }),
+    buildPlannedMatch({ id: 'today', startAt: '2027-01-07T08:00:00.000Z' }),
+  ]);
+
+  expect(listIds(overdueMatches)).toEqual(['yesterday']);
 });
 
 test('groups past matches by month, newest first', () => {
@@ -39,5 +48,5 @@ test('includes the first day of the period and not the day before', () => {
 });
 
 test('hides upcoming matches under a result filter', () => {
-  expect(groupWithFilter([buildPlannedMatch()], { result: 'win' }).upcomingMatches).toEqual([]);
+  expect(groupWithFilter([buildLiveMatch()], { result: 'win' }).upcomingMatches).toEqual([]);
 });

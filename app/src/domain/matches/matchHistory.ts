@@ -12,6 +12,8 @@ export type HistoryFilter = { result: (typeof RESULT_FILTERS)[number]; period: P
 export type MatchGroups = {
   /** The live match, then the planned ones, soonest first. Empty under a result filter. */
   upcomingMatches: Match[];
+  /** Planned matches whose day has passed, newest first. Empty under a result filter. */
+  overdueMatches: Match[];
   /** Completed and abandoned matches by month, newest first. */
   months: { monthStart: LocalDate; matches: Match[] }[];
 };
@@ -23,9 +25,13 @@ export function groupMatches(
 ): MatchGroups {
   const hasResult = (match: Match): boolean =>
     result === 'all' || (match.status === 'completed' && match.result === result);
-  const [upcomingMatches, pastMatches] = partition(
+  const [openMatches, pastMatches] = partition(
     matches.filter(hasResult),
     ({ status }) => status === 'live' || status === 'planned',
+  );
+  const [overdueMatches, upcomingMatches] = partition(
+    openMatches,
+    (match) => match.status === 'planned' && getMatchDate(match) < today,
   );
 
   const periodStart = period === 'allTime' ? '' : getPeriodStart(period, today);
@@ -43,6 +49,7 @@ export function groupMatches(
       [({ status }) => status === 'live', 'startAt'],
       ['desc', 'asc'],
     ),
+    overdueMatches: orderBy(overdueMatches, ['startAt'], ['desc']),
     months: Object.entries(matchesByMonth).map(([monthStart, entries]) => ({
       monthStart,
       matches: entries.map(({ match }) => match),

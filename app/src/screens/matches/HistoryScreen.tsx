@@ -92,12 +92,13 @@ export function HistoryScreen(): ReactNode {
   );
 }
 
-function toRows({ upcomingMatches, months }: MatchGroups): HistoryRow[] {
-  const pastRows = months.flatMap(({ monthStart, matches }) => [
-    formatMonth(monthStart),
-    ...matches,
-  ]);
-  return upcomingMatches.length > 0 ? ['Upcoming', ...upcomingMatches, ...pastRows] : pastRows;
+function toRows({ upcomingMatches, overdueMatches, months }: MatchGroups): HistoryRow[] {
+  const sections = [
+    { title: 'Upcoming', matches: upcomingMatches },
+    { title: 'Awaiting Result', matches: overdueMatches },
+    ...months.map(({ monthStart, matches }) => ({ title: formatMonth(monthStart), matches })),
+  ];
+  return sections.flatMap(({ title, matches }) => (matches.length > 0 ? [title, ...matches] : []));
 }
 
 function renderRow({ item }: { item: HistoryRow }): ReactElement {

@@ -15,15 +15,17 @@ test('offers a first match when there is none', async () => {
   expect(screen.getByText('No Matches Yet')).toBeOnTheScreen();
 });
 
-test('lists upcoming matches above the past months', async () => {
+test('lists upcoming and overdue matches above the past months', async () => {
   await openHistory([
     ...buildMatchSeries('WL', { playedDate: '2027-01-01' }),
-    buildPlannedMatch({ id: 'next' }),
+    buildPlannedMatch({ id: 'next', startAt: '2027-01-09T18:00:00.000Z' }),
+    buildPlannedMatch({ id: 'overdue', startAt: '2027-01-05T18:00:00.000Z' }),
   ]);
 
   expect(screen.getAllByRole('heading').map((heading) => heading.props.children)).toEqual([
     'Matches',
     'Upcoming',
+    'Awaiting Result',
     'January 2027',
     'December 2026',
   ]);
