@@ -7,6 +7,7 @@ import { MatchRewards } from '../../components/progress/MatchRewards';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ShareResultButton } from '../../components/share/ShareResultButton';
 import { NewRecordsCard } from '../../components/stats/NewRecordsCard';
 import type { RootScreenProps } from '../../navigation/types';
 import { useRecord } from '../../stores/StoresContext';
@@ -36,7 +37,9 @@ export function MatchSummaryScreen({
         <ScreenHeader
           title="Match Summary"
           leading={<IconButton icon="close" label="Close Summary" onPress={closeSummary} />}
-        />
+        >
+          <ShareResultButton match={match} />
+        </ScreenHeader>
       }
       footer={<Button label="Done" onPress={closeSummary} />}
     >
@@ -47,7 +50,7 @@ export function MatchSummaryScreen({
         <ListRow
           icon="create-outline"
           title="Write a Journal Entry"
-          subtitle="Note what worked while it is fresh"
+          subtitle="Note what worked"
           onPress={() => openInMatchesTab('JournalEditor')}
         />
         <ListRow

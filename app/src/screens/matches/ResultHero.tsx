@@ -38,7 +38,7 @@ export function ResultHero({ match }: { match: CompletedMatch }): ReactNode {
         <Pill
           label={RESULT_LABELS[match.result]}
           icon={isWin ? 'trophy' : undefined}
-          iconColor="accent"
+          tone={isWin ? 'accent' : undefined}
         />
         <Row wrap gap={0} justify="center">
           {displayedSets.map((set, setIndex) => (

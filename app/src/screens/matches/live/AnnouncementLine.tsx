@@ -5,23 +5,23 @@ import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { Row } from '../../../components/Layout';
 import { setFirstServingTeam } from '../../../domain/scoring/matchLog';
-import type { Score } from '../../../domain/scoring/score';
 import { TEAMS } from '../../../domain/scoring/types';
 import { getAnnouncement, type Announcement } from '../../../format/liveScoreText';
 import { TEAM_LABELS } from '../../../format/matchLabels';
+import type { OpenMatch } from '../../../hooks/useLiveMatch';
 import { useStores } from '../../../stores/StoresContext';
 import type { Colors } from '../../../theme/colors';
 import { useThemedStyles } from '../../../theme/ThemeContext';
 import { GUTTER, radius } from '../../../theme/tokens';
 
 /** One line of constant height: the announcement, else the unanswered serve question. */
-export function AnnouncementLine({ score }: { score: Score }): ReactNode {
+export function AnnouncementLine({ log, score }: OpenMatch): ReactNode {
   const styles = useThemedStyles(createStyles);
   const announcement = getAnnouncement(score);
 
   function renderContent(): ReactNode {
     if (announcement) return <AnnouncementPill {...announcement} />;
-    if (score.servingTeam === null) return <FirstServeQuestion />;
+    if (score.servingTeam === null) return <FirstServeQuestion hasPoints={log.points.length > 0} />;
     return <AppText color="secondaryText">Game {score.games.us + score.games.them + 1}</AppText>;
   }
 
@@ -45,13 +45,13 @@ function AnnouncementPill({ title, detail }: Announcement): ReactNode {
   );
 }
 
-function FirstServeQuestion(): ReactNode {
+function FirstServeQuestion({ hasPoints }: { hasPoints: boolean }): ReactNode {
   const { liveMatch } = useStores();
 
   return (
     <>
       <AppText color="secondaryText" numberOfLines={1} adjustsFontSizeToFit>
-        Who serves first?
+        {hasPoints ? 'Who served first?' : 'Who serves first?'}
       </AppText>
       {TEAMS.map((team) => (
         <Chip

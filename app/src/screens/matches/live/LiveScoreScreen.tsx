@@ -1,8 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column } from '../../../components/Layout';
 import { Scoreboard } from '../../../components/match/Scoreboard';
 import { Screen } from '../../../components/Screen';
 import { getMatchSets } from '../../../domain/scoring/matchSets';
@@ -20,8 +19,8 @@ import { LiveScoreHeader } from './LiveScoreHeader';
 import { PointButtons } from './PointButtons';
 import { ShotTagsCard } from './ShotTagsCard';
 
-/** The usable height, at the default text size, that the full layout needs. */
-const FULL_LAYOUT_HEIGHT = 700;
+/** The limits within which every shot type is shown without scrolling. */
+const FULL_LAYOUT = { minHeight: 680, maxFontScale: 1.3 };
 
 export function LiveScoreScreen(): ReactNode {
   const { keepAwake } = useServices();
@@ -61,19 +60,18 @@ function LiveScore(openMatch: OpenMatch): ReactNode {
       header={<LiveScoreHeader {...openMatch} />}
       footer={<LiveScoreFooter {...openMatch} />}
     >
-      <Column fill gap={0} style={styles.content}>
+      {/* It scrolls only when a storage banner leaves too little room for the point buttons. */}
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <Scoreboard
           names={names}
           sets={score.sets}
           unfinishedSet={score.matchWinner ? null : currentSet}
           isCompact={isCompact}
         />
-        <AnnouncementLine score={score} />
-        <Column fill>
-          <PointButtons match={match} score={score} isCompact={isCompact} />
-          {isShotRowVisible && <ShotTagsCard log={log} isCompact={isCompact} />}
-        </Column>
-      </Column>
+        <AnnouncementLine {...openMatch} />
+        <PointButtons match={match} score={score} isCompact={isCompact} />
+        {isShotRowVisible && <ShotTagsCard log={log} isCompact={isCompact} />}
+      </ScrollView>
     </Screen>
   );
 }
@@ -81,7 +79,7 @@ function LiveScore(openMatch: OpenMatch): ReactNode {
 function useIsCompact(): boolean {
   const { height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  return height - top - bottom < FULL_LAYOUT_HEIGHT * Math.max(1, fontScale);
+  return height - top - bottom < FULL_LAYOUT.minHeight || fontScale > FULL_LAYOUT.maxFontScale;
 }
 
 const styles = StyleSheet.create({

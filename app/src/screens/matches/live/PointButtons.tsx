@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Icon, type IconName } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
-import { Pill } from '../../../components/Pill';
 import { Touchable } from '../../../components/Touchable';
 import type { Match } from '../../../domain/matches/types';
 import { countSetsWon, type Score } from '../../../domain/scoring/score';
@@ -17,6 +17,8 @@ import { TEAM_COLORS } from '../../../theme/teamColors';
 import { useTheme } from '../../../theme/ThemeContext';
 import { radius, spacing } from '../../../theme/tokens';
 
+const MIN_HEIGHT = 128;
+const MAX_FONT_SCALE = 1.2;
 const MIN_FIGURE_SIZE = 28;
 const INITIAL_FIGURE_SIZE = 72;
 /** The largest font size, relative to both buttons together, at which `AD` still fits. */
@@ -45,16 +47,16 @@ export function PointButtons({ match, score, isCompact }: PointButtonsProps): Re
   }
 
   return (
-    <Row fill align="stretch" onLayout={fitFigure}>
+    <Row align="stretch" onLayout={fitFigure} style={styles.row}>
       {TEAMS.map((team) => {
         const color = TEAM_COLORS[team];
         const figure = getFigure(score, team);
-        const isServing = !score.matchWinner && score.servingTeam === team;
+        const status = getStatus(score, team);
         return (
           <Touchable
             key={team}
             aria-label={`Point for ${TEAM_LABELS[team]}`}
-            aria-valuetext={isServing ? `${figure}, serving` : figure}
+            aria-valuetext={status ? `${figure}, ${status.label}` : figure}
             disabled={score.matchWinner !== null}
             onPress={() => scorePoint(team)}
             style={[
@@ -63,7 +65,12 @@ export function PointButtons({ match, score, isCompact }: PointButtonsProps): Re
             ]}
           >
             <Column gap={2}>
-              <AppText variant="heading" color={color} align="center" maxFontSizeMultiplier={1.2}>
+              <AppText
+                variant="heading"
+                color={color}
+                align="center"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
                 {TEAM_LABELS[team]}
               </AppText>
               {!isCompact && (
@@ -76,14 +83,16 @@ export function PointButtons({ match, score, isCompact }: PointButtonsProps): Re
               variant="largeTitle"
               align="center"
               allowFontScaling={false}
-              style={{ fontSize: figureSize }}
+              style={{ fontSize: figureSize, includeFontPadding: false }}
             >
               {figure}
             </AppText>
-            <View style={styles.status}>
-              {isServing && <Pill label="Serving" icon="tennisball" iconColor={color} />}
-              {score.matchWinner === team && <Pill label="Won" icon="trophy" iconColor={color} />}
-            </View>
+            <Row gap={spacing.xs} justify="center" style={styles.status}>
+              {status && <Icon name={status.icon} size={18} color={color} />}
+              <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                {status?.label}
+              </AppText>
+            </Row>
           </Touchable>
         );
       })}
@@ -95,7 +104,14 @@ function getFigure(score: Score, team: Team): string {
   return score.matchWinner ? String(countSetsWon(score.sets)[team]) : getPointLabel(score, team);
 }
 
+function getStatus(score: Score, team: Team): { label: string; icon: IconName } | null {
+  if (score.matchWinner)
+    return score.matchWinner === team ? { label: 'Won', icon: 'trophy' } : null;
+  return score.servingTeam === team ? { label: 'Serving', icon: 'tennisball' } : null;
+}
+
 const styles = StyleSheet.create({
+  row: { height: MIN_HEIGHT, flexGrow: 1 },
   button: {
     flex: 1,
     justifyContent: 'space-evenly',
@@ -105,5 +121,5 @@ const styles = StyleSheet.create({
     // The final score stays at full contrast while the button is disabled.
     opacity: 1,
   },
-  status: { minHeight: 26, alignItems: 'center' },
+  status: { minHeight: 24 },
 });

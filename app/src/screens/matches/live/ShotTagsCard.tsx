@@ -32,6 +32,7 @@ export function ShotTagsCard({ log, isCompact }: ShotTagsCardProps): ReactNode {
         label={SHOT_TYPE_LABELS[type]}
         appearance={type === newestShot?.type ? 'highlighted' : 'plain'}
         onPress={() => liveMatch.editLog((current) => addShot(current, type))}
+        style={!isCompact && styles.gridButton}
       />
     );
   }
@@ -39,7 +40,7 @@ export function ShotTagsCard({ log, isCompact }: ShotTagsCardProps): ReactNode {
   return (
     <Card style={[styles.card, isCompact && styles.compactCard]}>
       {isCompact ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.typeLine}>
           <Row gap={BUTTON_GAP}>{SHOT_TYPES.map(renderTypeButton)}</Row>
         </ScrollView>
       ) : (
@@ -56,27 +57,28 @@ export function ShotTagsCard({ log, isCompact }: ShotTagsCardProps): ReactNode {
       )}
       <Row gap={BUTTON_GAP}>
         <ShotPills shots={shots} emptyText={isCompact ? title : 'Tap a shot to tag it'} />
-        <Row gap={BUTTON_GAP} style={!isCompact && styles.wideOutcomes}>
-          {TOGGLED_OUTCOMES.map((outcome) => (
-            <TagButton
-              key={outcome}
-              role="checkbox"
-              label={capitalize(outcome)}
-              aria-checked={newestShot?.outcome === outcome}
-              appearance={newestShot?.outcome === outcome ? outcome : 'outlined'}
-              disabled={!newestShot}
-              onPress={() => liveMatch.editLog((current) => toggleShotOutcome(current, outcome))}
-            />
-          ))}
-        </Row>
+        {TOGGLED_OUTCOMES.map((outcome) => (
+          <TagButton
+            key={outcome}
+            role="checkbox"
+            label={capitalize(outcome)}
+            aria-checked={newestShot?.outcome === outcome}
+            appearance={newestShot?.outcome === outcome ? outcome : 'outlined'}
+            disabled={!newestShot}
+            onPress={() => liveMatch.editLog((current) => toggleShotOutcome(current, outcome))}
+            style={!isCompact && styles.wideOutcomeButton}
+          />
+        ))}
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: BUTTON_GAP, padding: GUTTER },
+  card: { gap: BUTTON_GAP, marginTop: spacing.sm, padding: GUTTER },
   compactCard: { padding: spacing.sm },
   title: { marginBottom: 2 },
-  wideOutcomes: { minWidth: '50%' },
+  typeLine: { flexGrow: 0 },
+  gridButton: { flexGrow: 1, flexShrink: 1 },
+  wideOutcomeButton: { minWidth: 72 },
 });

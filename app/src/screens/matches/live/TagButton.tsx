@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, type PressableProps } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
@@ -15,22 +15,33 @@ const APPEARANCES = {
   error: { text: 'onAccent', fill: 'danger', border: 'danger' },
 } as const satisfies Record<string, Record<string, ColorName>>;
 
-type TagButtonProps = Omit<PressableProps, 'style'> & {
+type TagButtonProps = ComponentProps<typeof Touchable> & {
   label: string;
   appearance: keyof typeof APPEARANCES;
 };
 
 /** A shot type or an outcome. It fills its whole touch target, for a hurried thumb. */
-export function TagButton({ label, appearance, ...pressableProps }: TagButtonProps): ReactNode {
+export function TagButton({
+  label,
+  appearance,
+  style,
+  ...pressableProps
+}: TagButtonProps): ReactNode {
   const { colors } = useTheme();
   const { text, fill, border } = APPEARANCES[appearance];
 
   return (
     <Touchable
-      style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[border] }]}
+      style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[border] }, style]}
       {...pressableProps}
     >
-      <AppText variant="captionStrong" color={text} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="captionStrong"
+        color={text}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.4}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -39,7 +50,6 @@ export function TagButton({ label, appearance, ...pressableProps }: TagButtonPro
 
 const styles = StyleSheet.create({
   button: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: 60,
