@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { Match } from '../domain/matches/types';
-import { useRecords } from '../stores/StoresContext';
+import { useRecords, useStores } from '../stores/StoresContext';
 
 /**
  * Every match, as of the last time that the calling screen was focused. Screens derive statistics
@@ -11,7 +11,11 @@ import { useRecords } from '../stores/StoresContext';
 export function useMatchHistory(): readonly Match[] {
   const matches = useRecords('match');
   const isFocused = useIsFocused();
-  const [lastFocusedMatches, setLastFocusedMatches] = useState(matches);
+  const { liveMatch } = useStores();
+  // The winning point mounts the analysis of Match Detail behind Live Score.
+  const [lastFocusedMatches, setLastFocusedMatches] = useState(() =>
+    isFocused || liveMatch.getState().matchId === null ? matches : [],
+  );
 
   if (isFocused && lastFocusedMatches !== matches) setLastFocusedMatches(matches);
   return isFocused ? matches : lastFocusedMatches;

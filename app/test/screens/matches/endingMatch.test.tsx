@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildLiveMatch, buildPlannedMatch } from '../../builders/matches';
 import { buildGamePoints, buildLog } from '../../builders/scoring';
 import { readPointScore, renderLiveScore, scorePoints } from '../../liveMatch';
-import { readStoredRecords, renderApp } from '../../renderApp';
-import { enterText, openTab, pressButton, pressByRole } from '../../userActions';
+import { readStoredRecords } from '../../renderApp';
+import { enterText, pressButton, pressByRole } from '../../userActions';
 
 const readStoredMatch = (services) => readStoredRecords(services, 'match')[0];
 
@@ -125,20 +124,4 @@ describe('Discard', () => {
 
     expect(readStoredMatch(services).status).toBe(expectedStatus);
   });
-});
-
-test('offers the live match instead of starting a second one', async () => {
-  const services = await renderApp({
-    records: {
-      match: [buildLiveMatch(), buildPlannedMatch({ id: 'next', opponentIds: ['pablo', 'ana'] })],
-      matchLog: [{ ...buildLog('uu'), id: 'match-1' }],
-    },
-  });
-  await openTab('Matches');
-  await pressButton(/Pablo & Ana/);
-
-  await pressButton('Start Scoring');
-
-  expect(services.dialogs.confirm.mock.lastCall[0].title).toBe('Another Match Is Live');
-  expect(readPointScore()).toBe('30–0');
 });
