@@ -1,4 +1,5 @@
 import {
+  applyChosenResult,
   applyEnteredResult,
   applyFormatLock,
   editMatch,
@@ -26,7 +27,7 @@ export function readFormatLock(stores: Stores, match: Match): FormatLock {
 
 /** Creates or edits a match. New mates are written first, so that it never names a missing one. */
 export function saveMatch(stores: Stores, matchId: string, form: MatchForm, now: Date): void {
-  const { partner, firstOpponent, secondOpponent, startAt, ...details } = form;
+  const { partner, firstOpponent, secondOpponent, startAt, result, ...details } = form;
   for (const mate of [partner, firstOpponent, secondOpponent]) {
     if (mate && !stores.mate.getById(mate.id)) stores.mate.save(mate);
   }
@@ -44,7 +45,8 @@ export function saveMatch(stores: Stores, matchId: string, form: MatchForm, now:
   }
   // The first point can be scored while the editor is open.
   const format = applyFormatLock(match.format, changes.format, readFormatLock(stores, match));
-  stores.match.save(editMatch(match, { ...changes, format }, stores.mate.getAll()));
+  const editedMatch = editMatch(match, { ...changes, format }, stores.mate.getAll());
+  stores.match.save(applyChosenResult(editedMatch, result));
   moveMatchReminders(stores, match, startAt);
 }
 

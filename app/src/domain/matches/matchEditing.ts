@@ -2,10 +2,10 @@ import { maxBy } from 'es-toolkit';
 
 import type { Mate } from '../players/types';
 import { listPlayedSets } from '../scoring/matchSets';
-import { SETS_TO_WIN } from '../scoring/score';
+import { getMatchWinner, SETS_TO_WIN } from '../scoring/score';
 import type { MatchFormat } from '../scoring/types';
 import { completeMatch, getMateLevel, getStartDate } from './lifecycle';
-import type { CompletedMatch, Match, MatchDetails } from './types';
+import type { CompletedMatch, Match, MatchDetails, MatchResult } from './types';
 
 const FIRST_MATCH_FORMAT: MatchFormat = { deuceRule: 'goldenPoint', finalSetFormat: 'full' };
 
@@ -33,6 +33,15 @@ export function getMatchDefaults(
 
 export function isResultOnly(match: Match): match is CompletedMatch & { summary: null } {
   return match.status === 'completed' && match.summary === null;
+}
+
+/** Tells whether Finish ended a scored match, so that its result is the player's choice. */
+export function isFinishedEarly(match: Match): match is CompletedMatch {
+  return match.status === 'completed' && match.summary !== null && !getMatchWinner(match.sets);
+}
+
+export function applyChosenResult(match: Match, result: MatchResult | null): Match {
+  return result && isFinishedEarly(match) ? { ...match, result } : match;
 }
 
 /** `hasLivePoints` is read only for a live match, whose points are in its log. */

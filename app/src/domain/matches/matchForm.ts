@@ -3,8 +3,8 @@ import { z } from 'zod';
 import type { Instant } from '../calendar/localDate';
 import type { Mate } from '../players/types';
 import type { MatchFormat } from '../scoring/types';
-import { getMatchDefaults } from './matchEditing';
-import { MATCH_TYPES, type Match } from './types';
+import { getMatchDefaults, isFinishedEarly } from './matchEditing';
+import { MATCH_RESULTS, MATCH_TYPES, type Match } from './types';
 
 /** A stored mate, or a new one that is stored when the match is saved. */
 const playerSchema = z.custom<Mate | null>();
@@ -19,6 +19,8 @@ const plannedMatchFormSchema = z
     partner: playerSchema,
     firstOpponent: opponentSchema,
     secondOpponent: opponentSchema,
+    /** `null` unless the match was finished early in Live Score. */
+    result: z.enum(MATCH_RESULTS).nullable(),
   })
   .refine(({ firstOpponent, secondOpponent }) => !isSameMate(firstOpponent, secondOpponent), {
     path: ['secondOpponent'],
@@ -60,6 +62,7 @@ export function createMatchFormValues(
     type: 'friendly',
     firstOpponent: null,
     secondOpponent: null,
+    result: null,
   };
 }
 
@@ -75,6 +78,7 @@ export function toMatchFormValues(match: Match, mates: readonly Mate[]): MatchFo
     partner: findMate(match.partnerId),
     firstOpponent: findMate(match.opponentIds[0]),
     secondOpponent: findMate(match.opponentIds[1]),
+    result: isFinishedEarly(match) ? match.result : null,
   };
 }
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { getResultFromSets } from '../scoring/matchSets';
 import { parseSetScores, toSetScoreInputs, type SetScoreInput } from '../scoring/parseSetScores';
-import { getMatchWinner, SET_INDEXES, SETS_TO_WIN } from '../scoring/score';
+import { countSetsWon, getMatchWinner, SET_INDEXES, SETS_TO_WIN } from '../scoring/score';
 import type { MatchFormat } from '../scoring/types';
 import type { EnteredResult } from './matchEditing';
 import { MATCH_RESULTS, type Match, type MatchResult, type MatchSets } from './types';
@@ -67,11 +67,13 @@ export function getUndecidedResult(values: ResultFormValues): MatchResult | null
   return resolveResult(parsed.matchSets, values.chosenResult);
 }
 
-/** Tells whether two sets decide the match and the third is blank, so that it need not be shown. */
-export function isDecidedInTwoSets(format: MatchFormat, inputs: SetScoreInput[]): boolean {
-  const parsed = parseSetScores(format, inputs);
-  const finishedSets = parsed.isValid ? parsed.matchSets.sets : [];
-  return finishedSets.length === SETS_TO_WIN && getMatchWinner(finishedSets) !== null;
+/** Tells whether the third set has text, or the games of the first two make it one set all. */
+export function isThirdSetNeeded(format: MatchFormat, inputs: SetScoreInput[]): boolean {
+  const hasText = inputs.slice(SETS_TO_WIN).some(({ us, them }) => us !== '' || them !== '');
+  const games = inputs.slice(0, SETS_TO_WIN).map(({ us, them }) => ({ us, them }));
+  const parsed = parseSetScores(format, games);
+  const setsWon = countSetsWon(parsed.isValid ? parsed.matchSets.sets : []);
+  return hasText || (setsWon.us === 1 && setsWon.them === 1);
 }
 
 /** Tells whether every typed set is finished and the match is still undecided. */

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCompletedMatch, buildPlannedMatch } from '../../builders/matches';
+import { buildCompletedMatch, buildLiveMatch, buildPlannedMatch } from '../../builders/matches';
 import { buildSets } from '../../builders/scoring';
 import { readStoredRecords, renderApp } from '../../renderApp';
 import { enterText, openTab, pickDateTime, pressButton, pressByRole } from '../../userActions';
 
-async function openResult(match = buildPlannedMatch()) {
-  const services = await renderApp({ records: { match: [match] } });
+async function openResult(match = buildPlannedMatch(), otherMatches = []) {
+  const services = await renderApp({ records: { match: [match, ...otherMatches] } });
   await openTab('Matches');
   await pressButton(/Ana & Pablo/);
   await pressButton(/^(Enter|Edit) Result$/);
@@ -56,8 +56,35 @@ test('shows the summary and then returns to Match Detail', async () => {
   expect(screen.getByText('Lost 3–6 4–6')).toBeOnTheScreen();
 });
 
+test('asks for no third set before one set all', async () => {
+  await openResult();
+
+  await typeSets('6-3 2-4');
+
+  expect(screen.queryByLabelText('Set 3, Us')).toBeNull();
+});
+
+test('keeps the third set while a tie-break is half typed', async () => {
+  await openResult();
+  await typeSets('7-6 3-6');
+
+  await enterText('Set 1 tie-break, Us', '7');
+
+  expect(screen.getByLabelText('Set 3, Us')).toBeOnTheScreen();
+});
+
+test('shows the error of a third set that a correction made superfluous', async () => {
+  await openResult(buildCompletedMatch({ sets: buildSets('6-3 3-6 6-4') }));
+  await typeSets('6-3 6-3');
+
+  await pressButton('Save Result');
+
+  expect(screen.getByText('The match was already won before this set.')).toBeOnTheScreen();
+});
+
 test('takes a super tie-break that was not planned', async () => {
   const services = await openResult();
+  await typeSets('6-3 3-6');
   await pressByRole('radio', 'Super tie-break');
   await typeSets('6-3 3-6 8-10');
 
@@ -119,4 +146,15 @@ test('changes the result when the sets of an entered match are corrected', async
   await typeSets('3-6 4-6');
 
   expect((await saveAndReadMatch(services)).result).toBe('loss');
+});
+
+test('starts blank when Live Score opens it for another match', async () => {
+  const liveMatch = buildLiveMatch({ id: 'live', opponentIds: ['pablo', 'ana'] });
+  await openResult(buildCompletedMatch(), [liveMatch]);
+  await pressButton(/^Resume live match/);
+  await pressButton('Finish');
+
+  await pressButton('Enter Result Instead');
+
+  expect(screen.getByLabelText('Set 1, Us')).toHaveDisplayValue('');
 });

@@ -67,6 +67,19 @@ describe('a new match', () => {
     expect(screen.getByRole('button', { name: 'Start Scoring' })).toBeOnTheScreen();
   });
 
+  test('takes its result without a visit to Match Detail', async () => {
+    await openNewMatch();
+    await chooseOpponents('Ana', 'Pablo');
+
+    await pressButton('Enter Result');
+    await enterText('Set 1, Us', '6');
+    await enterText('Set 1, Them', '3');
+    await pressButton('Save Result');
+    await pressButton('Done');
+
+    expect(screen.getByText('Won 6–3')).toBeOnTheScreen();
+  });
+
   test('takes its time from the chosen booking', async () => {
     const services = await openNewMatch(buildBookingRecords([buildBooking()]));
     await chooseOpponents('Ana', 'Pablo');
@@ -151,6 +164,16 @@ describe('a typed name', () => {
     expect(screen.queryByText('New mate')).toBeNull();
   });
 
+  test('is not added by the Return key while it is part of a listed name', async () => {
+    await openNewMatch();
+    await typePartnerName('Le');
+
+    fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+    await flushUpdates();
+
+    expect(screen.getByRole('radio', { name: 'Leo' })).toBeOnTheScreen();
+  });
+
   test('becomes a mate only when the match is saved', async () => {
     const services = await openNewMatch();
     await chooseOpponents('Ana', 'Pablo');
@@ -181,6 +204,22 @@ describe('a completed match', () => {
     await pressButton('Save Match');
 
     expect(screen.getByText('Sat 2 Jan · Friendly')).toBeOnTheScreen();
+  });
+
+  test('takes another result when it was finished early', async () => {
+    const match = buildCompletedMatch({ sets: buildSets('6-3'), summary: buildSummary() });
+    const services = await openEditMatch(match);
+    await pressByRole('radio', 'No Result');
+
+    await pressButton('Save Match');
+
+    expect(readStoredRecords(services, 'match')).toMatchObject([{ result: 'none' }]);
+  });
+
+  test('offers no other result when its sets decide it', async () => {
+    await openEditMatch(buildCompletedMatch({ summary: buildSummary() }));
+
+    expect(screen.queryByRole('radio', { name: 'No Result' })).toBeNull();
   });
 
   test('has a locked format when it was scored point by point', async () => {

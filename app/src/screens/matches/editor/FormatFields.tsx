@@ -5,7 +5,12 @@ import { SegmentedField } from '../../../components/form/SegmentedField';
 import { createOptions } from '../../../components/option';
 import type { FormatLock } from '../../../domain/matches/matchEditing';
 import type { Match } from '../../../domain/matches/types';
-import { DEUCE_RULES, type DeuceRule, type MatchFormat } from '../../../domain/scoring/types';
+import {
+  DEUCE_RULES,
+  type DeuceRule,
+  type FinalSetFormat,
+  type MatchFormat,
+} from '../../../domain/scoring/types';
 import { DEUCE_RULE_LABELS } from '../../../format/matchLabels';
 import { readFormatLock } from '../../../stores/matchActions';
 import { useStores } from '../../../stores/StoresContext';
@@ -17,6 +22,11 @@ const DEUCE_RULE_HINTS: Record<DeuceRule, string> = {
   advantage: 'A team needs two points in a row to win the game.',
   goldenPoint: 'The next point wins the game.',
   starPoint: 'Two advantages are played, then one point wins the game.',
+};
+
+const FINAL_SET_HINTS: Record<FinalSetFormat, string> = {
+  full: 'Best of 3 sets, each with a tie-break at 6–6.',
+  superTieBreak: 'At one set all, a tie-break to 10 points decides the match.',
 };
 
 const LOCK_REASONS: Partial<Record<FormatLock, string>> = {
@@ -45,7 +55,12 @@ export function FormatFields({ match, format, onChange }: FormatFieldsProps): Re
         isDisabled={lock === 'all'}
         onChange={(deuceRule) => onChange({ ...format, deuceRule })}
       />
-      <FinalSetField format={format} onChange={onChange} lockReason={LOCK_REASONS[lock]} />
+      <FinalSetField
+        format={format}
+        onChange={onChange}
+        hint={LOCK_REASONS[lock] ?? FINAL_SET_HINTS[format.finalSetFormat]}
+        isDisabled={lock !== 'none'}
+      />
     </>
   );
 }

@@ -3,9 +3,12 @@ import type { Booking } from '@tanteo/contract';
 import { endOfDay } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { BookingField } from '../../../components/booking/BookingField';
+import { Button } from '../../../components/Button';
 import { SegmentedField } from '../../../components/form/SegmentedField';
+import { Row } from '../../../components/Layout';
 import { createOptions } from '../../../components/option';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -25,7 +28,8 @@ import { useServices } from '../../../services/ServicesContext';
 import { useBooking } from '../../../stores/bookings';
 import { saveMatch } from '../../../stores/matchActions';
 import { useRecord, useStores } from '../../../stores/StoresContext';
-import { SaveButton } from '../SaveButton';
+import { FormErrorNotice } from '../FormErrorNotice';
+import { ResultField } from '../ResultField';
 import { StartTimeFields } from '../StartTimeFields';
 import { UnavailableMatchScreen } from '../UnavailableMatchScreen';
 import { FormatFields } from './FormatFields';
@@ -64,6 +68,7 @@ function MatchEditor({ match, booking }: MatchEditorProps): ReactNode {
   const { field: bookingId } = useController({ control, name: 'bookingId' });
   const { field: type } = useController({ control, name: 'type' });
   const { field: format } = useController({ control, name: 'format' });
+  const { field: result } = useController({ control, name: 'result' });
   const { allowLeaving } = useLeaveGuard(formState.isDirty);
 
   function linkBooking(chosenBooking: Booking | null): void {
@@ -78,13 +83,32 @@ function MatchEditor({ match, booking }: MatchEditorProps): ReactNode {
     else navigation.replace('MatchDetail', { matchId });
   }
 
+  function saveAndEnterResult(form: MatchForm): void {
+    saveForm(form);
+    navigation.navigate('EnterResult', { matchId });
+  }
+
   return (
     <Screen
       header={<ScreenHeader title={match ? 'Edit Match' : 'New Match'} />}
       footer={
-        <SaveButton label="Save Match" errors={formState.errors} onPress={handleSubmit(saveForm)} />
+        <>
+          <FormErrorNotice errors={formState.errors} />
+          <Row align="stretch">
+            {!match && (
+              <Button
+                variant="secondary"
+                label="Enter Result"
+                onPress={handleSubmit(saveAndEnterResult)}
+                style={styles.button}
+              />
+            )}
+            <Button label="Save Match" onPress={handleSubmit(saveForm)} style={styles.button} />
+          </Row>
+        </>
       }
     >
+      {result.value && <ResultField value={result.value} onChange={result.onChange} />}
       <PlayerFields control={control} />
       <SectionHeading title="When" />
       <StartTimeFields
@@ -105,3 +129,7 @@ function MatchEditor({ match, booking }: MatchEditorProps): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

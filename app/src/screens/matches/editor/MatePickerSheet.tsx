@@ -32,6 +32,8 @@ export function MatePickerSheet(props: MatePickerSheetProps): ReactNode {
   const activeMates = listActiveMates(mates);
   const listedMates = searchMates(activeMates, text);
   const namedMate = findMateByName(mates, text);
+  // Return then only closes the keyboard, so that a search for "An" adds no mate called An.
+  const isPartialName = !namedMate && listedMates.length > 0;
   const handleClose = useGuardedClose(!isBlank && listedMates.length === 0, onClose);
 
   function selectTypedName(): void {
@@ -57,7 +59,7 @@ export function MatePickerSheet(props: MatePickerSheetProps): ReactNode {
         errorMessage: isBlank ? undefined : parsedName.error?.issues[0]?.message,
         value: text,
         onChangeText: setText,
-        onSubmitEditing: selectTypedName,
+        onSubmitEditing: isPartialName ? undefined : selectTypedName,
         autoFocus: activeMates.every((mate) => getRoleLabel(mate.id) !== undefined),
         autoCapitalize: 'words',
         returnKeyType: 'done',

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -11,7 +12,6 @@ import { isResultOnly, type EnteredResult } from '../../../domain/matches/matchE
 import {
   createResultFormSchema,
   getUndecidedResult,
-  isDecidedInTwoSets,
   toResultFormValues,
 } from '../../../domain/matches/resultForm';
 import type { Match } from '../../../domain/matches/types';
@@ -21,9 +21,8 @@ import { useTabNavigation, type TabScreenProps } from '../../../navigation/types
 import { useServices } from '../../../services/ServicesContext';
 import { saveResult } from '../../../stores/matchActions';
 import { useRecord, useStores } from '../../../stores/StoresContext';
-import { FinalSetField } from '../FinalSetField';
+import { FormErrorNotice } from '../FormErrorNotice';
 import { ResultField } from '../ResultField';
-import { SaveButton } from '../SaveButton';
 import { StartTimeFields } from '../StartTimeFields';
 import { UnavailableMatchScreen } from '../UnavailableMatchScreen';
 import { SetScoresCard } from './SetScoresCard';
@@ -58,7 +57,6 @@ function ResultEditor({ match }: { match: Match }): ReactNode {
   const { field: sets } = useController({ control, name: 'sets' });
   const { field: chosenResult } = useController({ control, name: 'chosenResult' });
   const undecidedResult = useWatch({ control, compute: getUndecidedResult });
-  const hasThirdSet = !isDecidedInTwoSets(format.value, sets.value);
   const { allowLeaving } = useLeaveGuard(formState.isDirty);
 
   function saveForm(enteredResult: EnteredResult): void {
@@ -73,23 +71,21 @@ function ResultEditor({ match }: { match: Match }): ReactNode {
     <Screen
       header={<ScreenHeader title={isFirstEntry ? 'Enter Result' : 'Edit Result'} />}
       footer={
-        <SaveButton
-          label="Save Result"
-          errors={formState.errors}
-          onPress={handleSubmit(saveForm)}
-        />
+        <>
+          <FormErrorNotice errors={formState.errors} />
+          <Button label="Save Result" onPress={handleSubmit(saveForm)} />
+        </>
       }
     >
       <SetScoresCard
         match={match}
         format={format.value}
         sets={sets.value}
-        hasThirdSet={hasThirdSet}
         getErrorMessage={(setIndex) => formState.errors.sets?.[setIndex]?.message}
         onChange={sets.onChange}
+        onFormatChange={format.onChange}
       />
       {undecidedResult && <ResultField value={undecidedResult} onChange={chosenResult.onChange} />}
-      {hasThirdSet && <FinalSetField format={format.value} onChange={format.onChange} />}
       <SectionHeading title="Played" />
       <StartTimeFields
         value={startAt.value}

@@ -3,30 +3,38 @@ import { Keyboard, type TextInput } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { Divider } from '../../../components/Divider';
 import { FieldError } from '../../../components/form/FieldError';
 import { Column, Row } from '../../../components/Layout';
-import { isNextSetExpected, type ResultFormValues } from '../../../domain/matches/resultForm';
+import {
+  isNextSetExpected,
+  isThirdSetNeeded,
+  type ResultFormValues,
+} from '../../../domain/matches/resultForm';
 import type { Match } from '../../../domain/matches/types';
 import { acceptsTieBreakInput, type SetScoreInput } from '../../../domain/scoring/parseSetScores';
 import { isSuperTieBreakAt, SETS_TO_WIN } from '../../../domain/scoring/score';
-import { TEAMS } from '../../../domain/scoring/types';
+import { TEAMS, type MatchFormat } from '../../../domain/scoring/types';
 import { TEAM_LABELS } from '../../../format/matchLabels';
 import { useTeamNames } from '../../../hooks/useTeamNames';
 import { TEAM_COLORS } from '../../../theme/teamColors';
+import { FinalSetField } from '../FinalSetField';
 import { CountsRow } from './CountsRow';
 
 type SetInputs = ResultFormValues['sets'];
 
 type SetScoresCardProps = Pick<ResultFormValues, 'format' | 'sets'> & {
   match: Match;
-  hasThirdSet: boolean;
   getErrorMessage: (setIndex: number) => string | undefined;
   onChange: (sets: SetInputs) => void;
+  onFormatChange: (format: MatchFormat) => void;
 };
 
+/** The third set appears at one set all, below its format, so that the keyboard covers neither. */
 export function SetScoresCard(props: SetScoresCardProps): ReactNode {
-  const { match, format, sets, hasThirdSet, getErrorMessage, onChange } = props;
+  const { match, format, sets, getErrorMessage, onChange, onFormatChange } = props;
   const firstInputsRef = useRef<(TextInput | null)[]>([]);
+  const visibleSets = isThirdSetNeeded(format, sets) ? sets : sets.slice(0, SETS_TO_WIN);
 
   function updateSet(setIndex: number, changes: Partial<SetScoreInput>): SetInputs {
     return sets.map((set, index) => (index === setIndex ? { ...set, ...changes } : set));
@@ -40,19 +48,26 @@ export function SetScoresCard(props: SetScoresCardProps): ReactNode {
   return (
     <Card>
       <TeamHeadings match={match} />
-      {(hasThirdSet ? sets : sets.slice(0, SETS_TO_WIN)).map((set, setIndex) => {
+      {visibleSets.map((set, setIndex) => {
         const title = `Set ${setIndex + 1}`;
+        const isThirdSet = setIndex === SETS_TO_WIN;
         const isSuperTieBreak = isSuperTieBreakAt(format, setIndex);
         const errorMessage = getErrorMessage(setIndex);
         return (
           <Column key={setIndex}>
+            {isThirdSet && (
+              <>
+                <Divider />
+                <FinalSetField format={format} onChange={onFormatChange} />
+              </>
+            )}
             <CountsRow
               title={title}
               subtitle={isSuperTieBreak ? 'Super tie-break' : undefined}
               counts={set}
               isTieBreak={isSuperTieBreak}
               hasError={errorMessage !== undefined}
-              autoFocus={setIndex === 0 && match.status === 'planned'}
+              autoFocus={match.status === 'planned' && (setIndex === 0 || isThirdSet)}
               firstInputRef={(input) => {
                 firstInputsRef.current[setIndex] = input;
               }}
