@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { getVisibleText, openApp, openTab, pressButton, pressByRole, test } from '../support/app';
-import { getPointButton, saveNewMatch, scorePoints } from '../support/matches';
+import { choosePlayers, getPointButton, saveNewMatch, scorePoints } from '../support/matches';
 import { completeOnboarding } from '../support/onboarding';
 
 async function createFirstMatch(page: Page) {
@@ -52,11 +52,12 @@ test('a new player scores a match and finds it in History and Stats', async ({ p
 
 test('a result is typed as digits alone', async ({ page }) => {
   await openApp(page, { scenario: 'newPlayer' });
-  await createFirstMatch(page);
-  await pressButton(page, 'Enter Result');
+  await pressButton(page, 'New Match');
   await pressByRole(page, 'radio', 'Super tie-break');
+  await choosePlayers(page, { opponents: ['Ana', 'Pablo'] });
+  await pressButton(page, 'Enter Result');
 
-  await page.getByRole('textbox', { name: 'Set 1, Us' }).click();
+  await expect(page.getByRole('textbox', { name: 'Set 1, Us' })).toBeFocused();
   await page.keyboard.type('6336108');
   await pressButton(page, 'Save Result');
   await pressButton(page, 'Done');
@@ -82,4 +83,24 @@ test('on a small phone, Live Score fits and its point buttons never move', async
     expect(await getPointButton(page, 'Us').boundingBox()).toEqual(initialBox);
     await expect(page.getByRole('button', { name: 'Undo' })).toBeInViewport({ ratio: 1 });
   }
+});
+
+test('on a small phone, Live Score stays usable below a failed write', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page);
+  await completeOnboarding(page, 'Marta');
+  await createFirstMatch(page);
+  await pressButton(page, 'Start Scoring');
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Quota exceeded');
+    };
+  });
+
+  await scorePoints(page, 'u');
+
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await expect(getPointButton(page, 'Us')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeInViewport({ ratio: 1 });
+  expect((await getPointButton(page, 'Us').boundingBox())?.height).toBeGreaterThanOrEqual(128);
 });

@@ -12,11 +12,15 @@ async function choosePlayer(page: Page, label: string, name: string) {
   await nameField.press('Enter');
 }
 
-/** Completes the open Match Editor, which leads to Match Detail. */
-export async function saveNewMatch(page: Page, { partner, opponents }: Players) {
+export async function choosePlayers(page: Page, { partner, opponents }: Players) {
   if (partner) await choosePlayer(page, 'Partner', partner);
   await choosePlayer(page, 'Opponent 1', opponents[0]);
   await choosePlayer(page, 'Opponent 2', opponents[1]);
+}
+
+/** Completes the open Match Editor, which leads to Match Detail. */
+export async function saveNewMatch(page: Page, players: Players) {
+  await choosePlayers(page, players);
   await pressButton(page, 'Save Match');
 }
 
