@@ -3,9 +3,8 @@ import { orderBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { LocalDate } from '../calendar/localDate';
+import { createPastDateSchema, noteSchema } from '../forms/fieldSchemas';
 import { GEAR_CATEGORIES, type GearItem } from './types';
-
-const MAX_NOTES_LENGTH = 500;
 
 type GearFormValues = Omit<GearItem, 'id'>;
 
@@ -20,11 +19,8 @@ export function createGearFormSchema(today: LocalDate): z.ZodType<GearFormValues
   return z.object({
     category: z.enum(GEAR_CATEGORIES),
     name: nameSchema,
-    purchasedDate: z.iso
-      .date('Choose a date')
-      .refine((date) => date <= today, 'Choose today or an earlier day')
-      .nullable(),
-    notes: z.string().trim().max(MAX_NOTES_LENGTH, `Use at most ${MAX_NOTES_LENGTH} characters`),
+    purchasedDate: createPastDateSchema(today).nullable(),
+    notes: noteSchema,
   });
 }
 

@@ -60,3 +60,9 @@ test('countMatchesByMateId counts matches on either side', () => {
 
   expect(Object.fromEntries(countMatchesByMateId(matches))).toEqual({ leo: 2, ana: 2, pablo: 1 });
 });
+
+test('a name with a typographic apostrophe finds the mate with a straight one', () => {
+  const mate = buildMate({ name: "O'Brien" });
+
+  expect(findMateByName([mate], 'O’Brien')).toBe(mate);
+});

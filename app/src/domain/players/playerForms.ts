@@ -2,13 +2,13 @@ import { decimalTextSchema, nameSchema } from '@tanteo/contract';
 import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 
+import { noteSchema } from '../forms/fieldSchemas';
 import { roundLevel } from '../skill/estimateLevel';
 import { isDuplicateName } from './mates';
 import { HANDS, MAX_LEVEL, MIN_LEVEL, type Mate } from './types';
 
 const LEVEL_STEP = 0.1;
 const INITIAL_STEPPER_LEVEL = 3;
-const MAX_NOTE_LENGTH = 500;
 const LEVEL_RANGE_MESSAGE = 'Enter a level from 1.0 to 7.0';
 
 const levelSchema = z
@@ -34,7 +34,7 @@ export type ProfileDetails = z.output<typeof profileFormSchema>;
 const mateFormSchema = z.object({
   name: nameSchema,
   level: levelTextSchema,
-  note: z.string().trim().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters`),
+  note: noteSchema,
 });
 export type MateDetails = z.output<typeof mateFormSchema>;
 

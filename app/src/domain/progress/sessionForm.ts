@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { LocalDate } from '../calendar/localDate';
+import { createPastDateSchema } from '../forms/fieldSchemas';
 import { LOGGED_SESSION_KINDS, type LoggedSession } from './types';
 
 export type SessionFormValues = Pick<LoggedSession, 'kind' | 'date'>;
@@ -15,7 +16,7 @@ export function createSessionFormSchema(
   return z
     .object({
       kind: z.enum(LOGGED_SESSION_KINDS),
-      date: z.iso.date().refine((date) => date <= today, 'Choose today or an earlier day'),
+      date: createPastDateSchema(today),
     })
     .refine((values) => !isLogged(values), {
       path: ['kind'],
