@@ -80,6 +80,10 @@ export function describeImport(plan: ImportPlan, today: LocalDate): string {
     listAdditions(plan).join('\n'),
     'Nothing on this phone is replaced.',
   ];
+  if (plan.mergedMates.length > 0) {
+    const names = plan.mergedMates.map(({ name }) => name).join(', ');
+    paragraphs.push(`Mates you already have get their matches from the backup: ${names}.`);
+  }
   if (plan.hasSkippedLiveMatch) paragraphs.push(SKIPPED_LIVE_MATCH_MESSAGE);
   return paragraphs.join('\n\n');
 }

@@ -131,6 +131,24 @@ describe('import', () => {
     expect(storage.writtenKeys).toEqual(['mate/ana']);
   });
 
+  test.each([
+    ['2026-03-01', '2027-01-06'],
+    ['2027-01-06', '2026-03-01'],
+  ])(
+    'keeps the earlier date of a badge stored on %s and exported on %s',
+    async (storedDate, backupDate) => {
+      const badge = { id: 'first_win', isAnnounced: true };
+      const storage = createSeededStorage({ badge: [{ ...badge, earnedDate: storedDate }] });
+
+      await importRecords(storage, {
+        ...MATCH_RECORDS,
+        badge: [{ ...badge, earnedDate: backupDate }],
+      });
+
+      expect((await openStores(storage)).badge.getById('first_win').earnedDate).toBe('2026-03-01');
+    },
+  );
+
   test('adds no log to a match that the phone has', async () => {
     const storage = createSeededStorage({ match: [buildPlannedMatch({ id: 'match-1' })] });
 

@@ -35,18 +35,20 @@ export async function prepareImport(stores: Stores, file: PickedFile): Promise<I
 }
 
 /**
- * Writes the records to storage only: reload the stores afterwards. Resolves to `false` when a
+ * Writes the new records to storage only: reload the stores afterwards. Resolves to `false` when a
  * write fails, and the stores must then be kept, since they hold the pending writes.
  */
 export async function applyImport(
-  { recordStorage }: Stores,
-  { records }: ImportPlan,
+  stores: Stores,
+  { records, mergedMates, earlierBadges }: ImportPlan,
 ): Promise<boolean> {
-  if (await writeRecords(recordStorage, records)) return true;
+  for (const mate of mergedMates) stores.mate.save(mate);
+  for (const badge of earlierBadges) stores.badge.save({ ...badge, isAnnounced: true });
+  if (await writeRecords(stores.recordStorage, records)) return true;
 
   // The stores that stay in use do not know this match, and would let a second one start.
   const liveMatch = records.match.find((match) => match.status === 'live');
-  if (liveMatch) recordStorage.removeRecord('match', liveMatch.id);
+  if (liveMatch) stores.recordStorage.removeRecord('match', liveMatch.id);
   return false;
 }
 

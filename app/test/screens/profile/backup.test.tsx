@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { buildBackupFile, buildBackupText, buildPickedFile } from '../../builders/backup';
 import { buildBooking, buildBookingRecords } from '../../builders/bookings';
-import { buildLiveMatch, buildMatchSeries, buildMate } from '../../builders/matches';
+import {
+  buildCompletedMatch,
+  buildLiveMatch,
+  buildMatchSeries,
+  buildMate,
+} from '../../builders/matches';
 import { buildDefaultMates, buildProfile } from '../../builders/players';
 import { createFakeTokenStore } from '../../fakes/fakeServices';
 import { createMemoryStorage } from '../../fakes/memoryStorage';
@@ -73,6 +78,21 @@ describe('Import Backup', () => {
     expect(services.dialogs.confirm.mock.lastCall[0].message).toBe(
       'This backup from 5 Jan adds:\n\n3 matches\n1 mate\n\nNothing on this phone is replaced.',
     );
+  });
+
+  test('counts the matches of both phones for a mate who was entered on each', async () => {
+    const services = await renderSettings({
+      records: {
+        mate: [buildMate({ id: 'stored-leo', name: 'Leo' })],
+        match: [buildCompletedMatch({ id: 'stored-match', partnerId: 'stored-leo' })],
+      },
+    });
+
+    await importFile(services, BACKUP_FILE);
+    await pressButton('Back');
+    await pressButton(/^Mates/);
+
+    expect(screen.getByRole('button', { name: /^Edit Leo/ })).toHaveTextContent(/4 matches/);
   });
 
   test('writes nothing when the player declines', async () => {
