@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCompletedMatch, buildMatchSeries } from '../../builders/matches';
 import { buildProfile } from '../../builders/players';
+import { pressButtonsTogether } from '../../pressButtonsTogether';
 import { readStoredRecords, renderApp } from '../../renderApp';
 import { enterText, openTab, pressButton, pressByRole } from '../../userActions';
 
@@ -183,6 +184,15 @@ describe('Mates', () => {
     await renderMates();
 
     await deleteMate('Ana');
+
+    expect(listMateNames()).toEqual(['Leo', 'Pablo']);
+  });
+
+  test('deletes the opened mate when a second card was pressed meanwhile', async () => {
+    await renderMates();
+
+    await pressButtonsTogether(/^Edit Ana/, /^Edit Leo/);
+    await pressButton('Delete Mate');
 
     expect(listMateNames()).toEqual(['Leo', 'Pablo']);
   });

@@ -62,7 +62,7 @@ function ChecklistWithoutMatch(): ReactNode {
     <>
       <Card>
         <EmptyState
-          icon="checkbox"
+          icon="checkbox-outline"
           title="No Match to Pack For"
           message="Plan a match to tick off your list. Each match starts unticked."
           action={{ label: 'New Match', onPress: () => navigation.navigate('MatchEditor') }}

@@ -15,11 +15,13 @@ import { createGearFormSchema, EMPTY_GEAR_FORM_VALUES } from '../../../domain/ge
 import { GEAR_CATEGORIES, type GearItem } from '../../../domain/gear/types';
 import { GEAR_CATEGORY_LABELS } from '../../../format/gearLabels';
 import { useToday } from '../../../hooks/useClock';
+import { useInitialValue } from '../../../hooks/useInitialValue';
 import { useLeaveGuard } from '../../../hooks/useUnsavedChanges';
 import type { TabScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import { useRecord, useStores } from '../../../stores/StoresContext';
 import { spacing } from '../../../theme/tokens';
+import { DeleteButton } from '../DeleteButton';
 import { PurchaseDateField } from './PurchaseDateField';
 
 const CATEGORY_OPTIONS = createOptions(GEAR_CATEGORIES, GEAR_CATEGORY_LABELS);
@@ -29,11 +31,15 @@ export function GearEditorScreen({ navigation, route }: TabScreenProps<'GearEdit
   const showToast = useShowToast();
   const today = useToday();
   const { createId } = useServices();
-  const [itemId] = useState(() => route.params?.itemId ?? createId());
-  const item = useRecord('gearItem', route.params?.itemId);
+  const params = useInitialValue(route.params);
+  const [itemId] = useState(() => params?.itemId ?? createId());
+  const item = useRecord('gearItem', params?.itemId);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createGearFormSchema(today)),
+    // The item can be edited in another tab; untouched fields follow that edit.
+    values: item,
     defaultValues: item ?? EMPTY_GEAR_FORM_VALUES,
+    resetOptions: { keepDirtyValues: true },
   });
   const { allowLeaving } = useLeaveGuard(formState.isDirty);
 
@@ -59,7 +65,11 @@ export function GearEditorScreen({ navigation, route }: TabScreenProps<'GearEdit
 
   return (
     <Screen
-      header={<ScreenHeader title={route.params ? 'Edit Gear' : 'New Gear'} />}
+      header={
+        <ScreenHeader title={params ? 'Edit Gear' : 'New Gear'}>
+          {item && <DeleteButton label="Delete Gear" onPress={() => handleDelete(item)} />}
+        </ScreenHeader>
+      }
       footer={<Button label="Save" onPress={handleSave} />}
     >
       <Column gap={spacing.md}>
@@ -100,14 +110,6 @@ export function GearEditorScreen({ navigation, route }: TabScreenProps<'GearEdit
           placeholder="Weight, size, grip, how it plays"
           multiline
         />
-        {item && (
-          <Button
-            variant="danger"
-            icon="trash-outline"
-            label="Delete Gear"
-            onPress={() => handleDelete(item)}
-          />
-        )}
       </Column>
     </Screen>
   );

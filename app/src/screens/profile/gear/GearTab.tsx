@@ -22,10 +22,9 @@ export function GearTab({ items, onAdd }: GearTabProps): ReactNode {
   return (
     <VirtualList
       data={sortedItems}
-      keyExtractor={(item) => item.id}
       ListEmptyComponent={
         <EmptyState
-          icon="bag-handle"
+          icon="bag-handle-outline"
           title="Your Locker Is Empty"
           message="Add your rackets, shoes and the rest of your kit, and see how long each has lasted."
           action={{ label: 'Add Gear', onPress: onAdd }}

@@ -1,13 +1,16 @@
 import { isEqual } from 'es-toolkit';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/form/TextField';
-import { IconButton } from '../../../components/IconButton';
+import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useInitialValue } from '../../../hooks/useInitialValue';
 import type { TabScreenProps } from '../../../navigation/types';
+import { spacing } from '../../../theme/tokens';
+import { DeleteButton } from '../DeleteButton';
 import { MatchLinkField } from './MatchLinkField';
 import { TagsField } from './TagsField';
 import { useEntryEditor } from './useEntryEditor';
@@ -16,7 +19,7 @@ export function JournalEditorScreen({
   navigation,
   route,
 }: TabScreenProps<'JournalEditor'>): ReactNode {
-  const [initialParams] = useState(route.params);
+  const initialParams = useInitialValue(route.params);
   const { entryId, matchId = null } = initialParams ?? {};
   const { control, saveEntry, deleteEntry } = useEntryEditor(entryId, matchId);
   const isNewEntry = entryId === undefined;
@@ -31,53 +34,47 @@ export function JournalEditorScreen({
     <Screen
       header={
         <ScreenHeader title={isNewEntry ? 'New Entry' : 'Edit Entry'}>
-          {!isNewEntry && (
-            <IconButton
-              icon="trash-outline"
-              label="Delete Entry"
-              size={22}
-              color="danger"
-              onPress={deleteEntry}
-            />
-          )}
+          {!isNewEntry && <DeleteButton label="Delete Entry" onPress={deleteEntry} />}
         </ScreenHeader>
       }
       footer={<Button label="Save Entry" onPress={saveEntry} />}
     >
-      <Controller
-        control={control}
-        name="matchId"
-        render={({ field }) => <MatchLinkField matchId={field.value} onChange={field.onChange} />}
-      />
-      <FormTextField
-        control={control}
-        name="title"
-        label="Title"
-        placeholder="The day in a few words"
-        returnKeyType="done"
-      />
-      <FormTextField
-        control={control}
-        name="notes"
-        label="Notes"
-        placeholder="How did it go, and how did you feel?"
-        multiline
-      />
-      <FormTextField
-        control={control}
-        name="tactics"
-        label="Tactics"
-        placeholder="What worked, and what will you try next?"
-        multiline
-      />
-      <FormTextField
-        control={control}
-        name="keyMoments"
-        label="Key moments"
-        placeholder="The points that turned the match"
-        multiline
-      />
-      <TagsField control={control} />
+      <Column gap={spacing.md}>
+        <Controller
+          control={control}
+          name="matchId"
+          render={({ field }) => <MatchLinkField matchId={field.value} onChange={field.onChange} />}
+        />
+        <FormTextField
+          control={control}
+          name="title"
+          label="Title"
+          placeholder="The day in a few words"
+          returnKeyType="done"
+        />
+        <FormTextField
+          control={control}
+          name="notes"
+          label="Notes"
+          placeholder="How did it go, and how did you feel?"
+          multiline
+        />
+        <FormTextField
+          control={control}
+          name="tactics"
+          label="Tactics"
+          placeholder="What worked, and what will you try next?"
+          multiline
+        />
+        <FormTextField
+          control={control}
+          name="keyMoments"
+          label="Key moments"
+          placeholder="The points that turned the match"
+          multiline
+        />
+        <TagsField control={control} />
+      </Column>
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ export function JournalScreen({ navigation }: TabScreenProps<'Journal'>): ReactN
       <Screen header={<ScreenHeader title="Journal" />}>
         <EmptyState
           icon="book-outline"
-          title="Start your journal"
+          title="Start Your Journal"
           message="Write down what worked, what to try next and the moments that decided a match."
           action={{ label: 'New Entry', onPress: openNewEntry }}
         />
@@ -52,7 +52,7 @@ export function JournalScreen({ navigation }: TabScreenProps<'Journal'>): ReactN
         ListEmptyComponent={
           <EmptyState
             icon="search-outline"
-            title="No entries found"
+            title="No Entries Found"
             message="Try other words, or another tag."
             action={{ label: 'Show All Entries', onPress: filter.clearFilter }}
             actionVariant="secondary"

@@ -10,23 +10,26 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { createMateFormSchema, toLevelText } from '../../../domain/players/playerForms';
 import type { Mate } from '../../../domain/players/types';
+import { useInitialValue } from '../../../hooks/useInitialValue';
 import { useLeaveGuard } from '../../../hooks/useUnsavedChanges';
 import type { TabScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import { deleteMate, saveMate } from '../../../stores/mates';
 import { useRecord, useRecords, useStores } from '../../../stores/StoresContext';
 import { spacing } from '../../../theme/tokens';
+import { DeleteButton } from '../DeleteButton';
 
 export function MateEditorScreen({ navigation, route }: TabScreenProps<'MateEditor'>): ReactNode {
   const stores = useStores();
   const { createId, dialogs } = useServices();
-  const [mateId] = useState(() => route.params.mateId ?? createId());
+  const params = useInitialValue(route.params);
+  const [mateId] = useState(() => params.mateId ?? createId());
   const mates = useRecords('mate');
-  const mate = useRecord('mate', route.params.mateId);
+  const mate = useRecord('mate', params.mateId);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createMateFormSchema(mates, mateId)),
     defaultValues: {
-      name: mate?.name ?? route.params.initialName ?? '',
+      name: mate?.name ?? params.initialName ?? '',
       level: toLevelText(mate?.level ?? null),
       note: mate?.note ?? '',
     },
@@ -57,7 +60,11 @@ export function MateEditorScreen({ navigation, route }: TabScreenProps<'MateEdit
 
   return (
     <Screen
-      header={<ScreenHeader title={mate ? 'Edit Mate' : 'New Mate'} />}
+      header={
+        <ScreenHeader title={mate ? 'Edit Mate' : 'New Mate'}>
+          {mate && <DeleteButton label="Delete Mate" onPress={() => handleDelete(mate)} />}
+        </ScreenHeader>
+      }
       footer={<Button label="Save" onPress={handleSave} />}
     >
       <Column gap={spacing.md}>
@@ -82,14 +89,6 @@ export function MateEditorScreen({ navigation, route }: TabScreenProps<'MateEdit
           placeholder="Their side, their best shot, when they are free"
           multiline
         />
-        {mate && (
-          <Button
-            variant="danger"
-            icon="trash-outline"
-            label="Delete Mate"
-            onPress={() => handleDelete(mate)}
-          />
-        )}
       </Column>
     </Screen>
   );

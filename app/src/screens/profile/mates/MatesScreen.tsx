@@ -13,13 +13,13 @@ import { useRecords } from '../../../stores/StoresContext';
 import { MateCard } from './MateCard';
 
 const NO_MATES_STATE = {
-  icon: 'people',
+  icon: 'people-outline',
   title: 'No Mates Yet',
   message: 'Add the people you play with and against. Their levels sharpen your skill estimate.',
 } as const;
 
 const NO_RESULTS_STATE = {
-  icon: 'search',
+  icon: 'search-outline',
   title: 'No Mate by That Name',
   message: 'Check the spelling, or add them now.',
 } as const;
@@ -52,7 +52,6 @@ export function MatesScreen({ navigation }: TabScreenProps<'Mates'>): ReactNode 
     >
       <VirtualList
         data={listedMates}
-        keyExtractor={(mate) => mate.id}
         keyboardDismissMode="on-drag"
         ListHeaderComponent={
           hasMates ? (

@@ -5,7 +5,6 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { SegmentedField } from '../../../components/form/SegmentedField';
 import { SelectField } from '../../../components/form/SelectField';
-import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { createOptions } from '../../../components/option';
 import { Screen } from '../../../components/Screen';
@@ -13,8 +12,10 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { LEAD_TIMES_MIN } from '../../../domain/reminders/reminderForm';
 import { REMINDER_REPEATS } from '../../../domain/reminders/types';
 import { formatLeadTime, REMINDER_REPEAT_LABELS } from '../../../format/reminderLabels';
+import { useInitialValue } from '../../../hooks/useInitialValue';
 import type { TabScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme/tokens';
+import { DeleteButton } from '../DeleteButton';
 import { KindField } from './KindField';
 import { LinkPill } from './LinkPill';
 import { NotificationPreview } from './NotificationPreview';
@@ -25,25 +26,16 @@ const REPEAT_OPTIONS = createOptions(REMINDER_REPEATS, REMINDER_REPEAT_LABELS);
 const LEAD_TIME_OPTIONS = LEAD_TIMES_MIN.map((value) => ({ value, label: formatLeadTime(value) }));
 
 export function ReminderEditorScreen({ route }: TabScreenProps<'ReminderEditor'>): ReactNode {
-  const { control, link, errorMessage, saveReminder, deleteReminder } = useReminderEditor(
-    route.params,
-  );
-  const isNewReminder = route.params?.reminderId === undefined;
+  const params = useInitialValue(route.params);
+  const { control, link, errorMessage, saveReminder, deleteReminder } = useReminderEditor(params);
+  const isNewReminder = params?.reminderId === undefined;
   const isLinked = link.matchId !== null || link.bookingId !== null;
 
   return (
     <Screen
       header={
         <ScreenHeader title={isNewReminder ? 'New Reminder' : 'Edit Reminder'}>
-          {!isNewReminder && (
-            <IconButton
-              icon="trash-outline"
-              label="Delete Reminder"
-              size={22}
-              color="danger"
-              onPress={deleteReminder}
-            />
-          )}
+          {!isNewReminder && <DeleteButton label="Delete Reminder" onPress={deleteReminder} />}
         </ScreenHeader>
       }
       footer={
