@@ -3,7 +3,11 @@ import { useEffect } from 'react';
 
 import { useServices } from '../services/ServicesContext';
 import { removeStartedMatchReminders } from '../stores/reminders';
-import { createReminderScheduler, type ReminderScheduler } from '../stores/reminderScheduler';
+import {
+  createReminderScheduler,
+  type ReminderScheduler,
+  type SchedulerStatus,
+} from '../stores/reminderScheduler';
 import { useRecords, useStores } from '../stores/StoresContext';
 import { useForegroundEffect } from './useForegroundEffect';
 
@@ -21,17 +25,19 @@ export function useReminderSync(): void {
   const scheduler = useReminderScheduler();
   const reminders = useRecords('reminder');
 
-  useEffect(
-    () => stores.match.subscribe(() => removeStartedMatchReminders(stores, clock.getNow())),
-    [stores, clock],
-  );
+  useEffect(() => {
+    const removeReminders = (): void => removeStartedMatchReminders(stores, clock.getNow());
+    // An import can add the reminder of a match that this phone has played since.
+    removeReminders();
+    return stores.match.subscribe(removeReminders);
+  }, [stores, clock]);
   useEffect(() => void scheduler.syncReminders(reminders), [scheduler, reminders]);
   // The permission and the time zone can change while the app is in the background.
   useForegroundEffect(() => void scheduler.syncReminders(reminders));
 }
 
 /** Returns a function that requests the permission if it is undetermined, then syncs. */
-export function useEnableNotifications(): () => Promise<void> {
+export function useEnableNotifications(): () => Promise<SchedulerStatus> {
   const { notifier } = useServices();
   const stores = useStores();
   const scheduler = useReminderScheduler();
@@ -44,5 +50,6 @@ export function useEnableNotifications(): () => Promise<void> {
     // A failed request leaves the permission undetermined, which the sync reports.
     await requestPermission().catch(noop);
     await scheduler.syncReminders(stores.reminder.getAll());
+    return scheduler.getState();
   };
 }

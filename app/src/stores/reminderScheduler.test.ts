@@ -7,12 +7,13 @@ import { createFakeNotifier } from '../../test/fakes/fakeNotifier';
 import { createReminderScheduler } from './reminderScheduler';
 
 function createScheduler(notifier = createFakeNotifier()) {
+  const clock = { now: new Date('2027-01-07T12:00-08:00'), getNow: () => clock.now };
   const scheduler = createReminderScheduler({
     notifier,
-    clock: { getNow: () => new Date('2027-01-07T12:00-08:00') },
+    clock,
     system: { getRegionalSettings: () => ({ uses24HourClock: false }) },
   });
-  return { notifier, ...scheduler };
+  return { notifier, clock, ...scheduler };
 }
 
 test("the title gives the event's day and time in the phone's format", async () => {
@@ -25,7 +26,7 @@ test("the title gives the event's day and time in the phone's format", async () 
   expect(notifier.scheduledById.get('reminder-1').title).toBe('Training tomorrow at 12:15 AM');
 });
 
-test('an unchanged reminder is not scheduled again', async () => {
+test('an unchanged single reminder is not scheduled again', async () => {
   const { notifier, syncReminders } = createScheduler();
   const schedule = jest.spyOn(notifier, 'schedule');
 
@@ -33,6 +34,54 @@ test('an unchanged reminder is not scheduled again', async () => {
   await syncReminders([buildReminder()]);
 
   expect(schedule).toHaveBeenCalledTimes(1);
+});
+
+test('a repeating reminder is scheduled on every sync, in case the time zone changed', async () => {
+  const { notifier, syncReminders } = createScheduler();
+  const schedule = jest.spyOn(notifier, 'schedule');
+  const reminder = buildRepeatingReminder({ repeat: 'daily', clockTime: '08:00', leadMin: 0 });
+
+  await syncReminders([reminder]);
+  await syncReminders([reminder]);
+
+  expect(schedule).toHaveBeenCalledTimes(2);
+});
+
+describe('a notification that is due but not yet delivered', () => {
+  const DUE_TIME = new Date('2027-01-09T09:35-08:00');
+
+  async function createDueScheduler() {
+    const scheduler = createScheduler();
+    await scheduler.syncReminders([buildReminder()]);
+    scheduler.clock.now = DUE_TIME;
+    return scheduler;
+  }
+
+  test('stays when the app returns to the foreground', async () => {
+    const { notifier, syncReminders } = await createDueScheduler();
+
+    await syncReminders([buildReminder()]);
+
+    expect(notifier.scheduledById.size).toBe(1);
+  });
+
+  test('stays when the app starts', async () => {
+    const { notifier } = await createDueScheduler();
+    const { clock, syncReminders } = createScheduler(notifier);
+    clock.now = DUE_TIME;
+
+    await syncReminders([buildReminder()]);
+
+    expect(notifier.scheduledById.size).toBe(1);
+  });
+
+  test('is cancelled when its reminder is removed', async () => {
+    const { notifier, syncReminders } = await createDueScheduler();
+
+    await syncReminders([]);
+
+    expect(notifier.scheduledById.size).toBe(0);
+  });
 });
 
 test('an edit to a passed lead time cancels the notification', async () => {

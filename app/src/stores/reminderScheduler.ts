@@ -1,7 +1,7 @@
-import { isEqual, Mutex, partition } from 'es-toolkit';
+import { difference, isEqual, Mutex } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { groupReminders, selectRemindersToSchedule } from '../domain/reminders/reminderLists';
+import { isActive, selectRemindersToSchedule } from '../domain/reminders/reminderLists';
 import { getTriggerTime } from '../domain/reminders/schedule';
 import type { Reminder } from '../domain/reminders/types';
 import { formatClockTime } from '../format/dates';
@@ -11,7 +11,7 @@ import type { AppServices, NotificationRepeat, PermissionState } from '../servic
 type NotificationRequest = { fireAt: Date; title: string; repeat: NotificationRepeat };
 
 /** The result of the last sync. `permission` is `null` until it has been read. */
-type SchedulerStatus = { permission: PermissionState | null; hasFailed: boolean };
+export type SchedulerStatus = { permission: PermissionState | null; hasFailed: boolean };
 
 export type ReminderScheduler = StoreApi<SchedulerStatus> & {
   /** Makes the phone's notifications match `reminders`. Calls run in order and never reject. */
@@ -28,24 +28,29 @@ export function createReminderScheduler({
   /** What the phone holds for each id. It is `unknown` at start-up and after a failed call. */
   const appliedById = new Map<string, NotificationRequest | 'cancelled' | 'unknown'>();
 
-  function createRequests(reminders: Reminder[], now: Date): Map<string, NotificationRequest> {
-    const { uses24HourClock } = system.getRegionalSettings();
-    const formatTime = (clockTime: string): string => formatClockTime(clockTime, uses24HourClock);
-    return new Map(
-      selectRemindersToSchedule(reminders, now).map((reminder) => [
-        reminder.id,
-        {
-          fireAt: getTriggerTime(reminder, now),
-          title: formatNotificationTitle(reminder, formatTime),
-          repeat: reminder.repeat,
-        },
-      ]),
-    );
+  function createRequest(reminder: Reminder, now: Date): NotificationRequest {
+    const formatTime = (clockTime: string): string =>
+      formatClockTime(clockTime, system.getRegionalSettings().uses24HourClock);
+    return {
+      fireAt: getTriggerTime(reminder, now),
+      title: formatNotificationTitle(reminder, formatTime),
+      repeat: reminder.repeat,
+    };
+  }
+
+  /** Android can deliver late, so the notification of an unedited reminder outlasts its time. */
+  function isAwaitingDelivery(reminder: Reminder, now: Date): boolean {
+    const applied = appliedById.get(reminder.id);
+    if (applied === undefined || isActive(reminder, now)) return false;
+    return isEqual(applied, createRequest(reminder, now));
   }
 
   async function applyRequest(id: string, request: NotificationRequest | undefined): Promise<void> {
     const target = request ?? 'cancelled';
-    if (isEqual(appliedById.get(id), target)) return;
+    // Android keeps a repeating trigger's next alarm at its old instant when the time zone changes.
+    // Hermes caches the old zone, so `fireAt` does not reveal the change.
+    const isRepeating = request !== undefined && request.repeat !== 'none';
+    if (!isRepeating && isEqual(appliedById.get(id), target)) return;
     appliedById.set(id, 'unknown');
     // Without this, a failure to schedule would leave the outdated notification.
     await notifier.cancel(id);
@@ -55,16 +60,21 @@ export function createReminderScheduler({
 
   async function applyReminders(reminders: readonly Reminder[]): Promise<SchedulerStatus> {
     const now = clock.getNow();
-    const { upcomingReminders } = groupReminders(reminders, now);
-    for (const { id } of upcomingReminders) {
+    for (const { id } of reminders.filter((reminder) => isActive(reminder, now))) {
       if (!appliedById.has(id)) appliedById.set(id, 'unknown');
     }
 
     const permission = await notifier.permission();
-    const requestsById = createRequests(permission === 'granted' ? upcomingReminders : [], now);
-    const [idsToSchedule, idsToCancel] = partition([...appliedById.keys()], (id) =>
-      requestsById.has(id),
+    const remindersToSchedule =
+      permission === 'granted' ? selectRemindersToSchedule(reminders, now) : [];
+    const requestsById = new Map(
+      remindersToSchedule.map((reminder) => [reminder.id, createRequest(reminder, now)]),
     );
+    const idsToSchedule = [...requestsById.keys()];
+    const idsToKeep = reminders
+      .filter((reminder) => isAwaitingDelivery(reminder, now))
+      .map(({ id }) => id);
+    const idsToCancel = difference([...appliedById.keys()], [...idsToSchedule, ...idsToKeep]);
 
     let hasFailed = false;
     // Cancellations go first, so that the phone never holds more than the limit.

@@ -21,6 +21,10 @@ export function buildReminder(overrides: Partial<SingleReminder> = {}): SingleRe
   };
 }
 
+export function buildPastReminder(): SingleReminder {
+  return buildReminder({ id: 'past-reminder', fireAt: '2027-01-02T18:30:00.000Z' });
+}
+
 export function buildRepeatingReminder(timing: RepeatingSchedule & { leadMin: number }): Reminder {
   return { ...DETAILS, kind: 'training', ...timing };
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { isActive } from '../../domain/reminders/reminderLists';
 import {
   describeEmptyImport,
   describeImport,
@@ -7,6 +8,7 @@ import {
   listAdditions,
 } from '../../format/backupMessages';
 import { useToday } from '../../hooks/useClock';
+import { useEnableNotifications } from '../../hooks/useReminderSync';
 import { useServices } from '../../services/ServicesContext';
 import { applyImport, prepareImport, type ImportPlan } from '../../stores/backup';
 import { useReloadStores, useStores } from '../../stores/StoresContext';
@@ -14,6 +16,9 @@ import { useShowToast } from '../Toast';
 
 const WRITE_FAILURE_MESSAGE =
   'The import stopped because this phone could not save it. Free up space, then import the file again.';
+
+const NO_PERMISSION_MESSAGE =
+  'Backup imported · Notifications are off, so its reminders stay silent';
 
 type BackupImport = {
   /** Picks a file, validates it, asks, and adds its records. */
@@ -26,9 +31,10 @@ type BackupImport = {
 export function useBackupImport(): BackupImport {
   const stores = useStores();
   const reloadStores = useReloadStores();
-  const { dialogs, files } = useServices();
+  const { clock, dialogs, files } = useServices();
   const today = useToday();
   const showToast = useShowToast();
+  const enableNotifications = useEnableNotifications();
   const [isWriting, setIsWriting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -48,8 +54,14 @@ export function useBackupImport(): BackupImport {
     setIsWriting(false);
     if (!isWritten) return setErrorMessage(WRITE_FAILURE_MESSAGE);
 
+    // An import from the welcome screen skips the onboarding step that asks for the permission.
+    const hasReminders = plan.records.reminder.some((reminder) =>
+      isActive(reminder, clock.getNow()),
+    );
+    const isPermissionMissing =
+      hasReminders && (await enableNotifications()).permission !== 'granted';
     await reloadStores();
-    showToast({ message: 'Backup imported.' });
+    showToast({ message: isPermissionMissing ? NO_PERMISSION_MESSAGE : 'Backup imported' });
   }
 
   async function importBackup(): Promise<void> {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPlannedMatch } from '../../builders/matches';
+import { buildCompletedMatch, buildPlannedMatch } from '../../builders/matches';
+import { buildReminder } from '../../builders/reminders';
 import { createBooking, openMyBookings, renderPlayerApp, startWithPlayer } from '../../courts';
 import { renderApp } from '../../renderApp';
 import { openTab, pickDateTime, pressButton } from '../../userActions';
@@ -37,6 +38,17 @@ describe("a match's reminder", () => {
     const services = await setMatchReminder();
 
     await pressButton(buttonName);
+
+    expect(listNotifications(services)).toEqual([]);
+  });
+
+  test('is not scheduled when it is loaded after the match was played', async () => {
+    const services = await renderApp({
+      records: {
+        match: [buildCompletedMatch()],
+        reminder: [buildReminder({ matchId: 'match-1' })],
+      },
+    });
 
     expect(listNotifications(services)).toEqual([]);
   });

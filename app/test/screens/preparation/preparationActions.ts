@@ -27,12 +27,17 @@ export async function renderReminders(reminders = [], serviceOverrides = {}) {
   return services;
 }
 
+export async function addDefaultReminder() {
+  await pressButton('Add Reminder');
+  await pressButton('Save Reminder');
+}
+
 export function listNotifications({ notifier }) {
   return [...notifier.scheduledById.values()];
 }
 
-export async function importOnNewPhone(records) {
-  const services = await renderApp({ storage: createMemoryStorage() });
+export async function importOnNewPhone(records, serviceOverrides = {}) {
+  const services = await renderApp({ storage: createMemoryStorage(), ...serviceOverrides });
   services.files.pickFile.mockResolvedValue(
     buildBackupFile({ profile: [buildProfile()], mate: buildDefaultMates(), ...records }),
   );

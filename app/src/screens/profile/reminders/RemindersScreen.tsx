@@ -12,6 +12,8 @@ import { useCurrentMinute } from '../../../hooks/useClock';
 import type { TabScreenProps } from '../../../navigation/types';
 import { useRecords } from '../../../stores/StoresContext';
 import { GUTTER } from '../../../theme/tokens';
+import { ClearPastButton } from './ClearPastButton';
+import { ExactAlarmTip } from './ExactAlarmTip';
 import { NotificationBanner } from './NotificationBanner';
 import { ReminderCard } from './ReminderCard';
 
@@ -34,11 +36,10 @@ export function RemindersScreen({ navigation }: TabScreenProps<'Reminders'>): Re
     >
       <VirtualList
         data={[...upcomingReminders, ...pastReminders]}
-        keyExtractor={(reminder) => reminder.id}
         ListHeaderComponent={NotificationBanner}
         ListEmptyComponent={
           <EmptyState
-            icon="alarm"
+            icon="alarm-outline"
             title="No Reminders Yet"
             message="Get a notification before a match, a tournament, training or a recovery day."
             action={{ label: 'Add Reminder', onPress: handleAdd }}
@@ -53,6 +54,8 @@ export function RemindersScreen({ navigation }: TabScreenProps<'Reminders'>): Re
               now={now}
               onPress={() => navigation.navigate('ReminderEditor', { reminderId: reminder.id })}
             />
+            {reminder === upcomingReminders.at(-1) && <ExactAlarmTip />}
+            {reminder === pastReminders.at(-1) && <ClearPastButton pastReminders={pastReminders} />}
           </Column>
         )}
       />

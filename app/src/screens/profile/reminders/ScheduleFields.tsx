@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { SelectField } from '../../../components/form/SelectField';
 import { Column, Row } from '../../../components/Layout';
@@ -22,7 +23,7 @@ export function ScheduleFields({ control }: { control: Control<ReminderFormValue
   return (
     <Row align="flex-start">
       {repeat === 'none' && (
-        <Column style={{ flex: 1.1 }}>
+        <Column style={styles.dateField}>
           <DateTimeField
             label="Date"
             mode="date"
@@ -53,3 +54,7 @@ export function ScheduleFields({ control }: { control: Control<ReminderFormValue
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  dateField: { flex: 1.1 },
+});

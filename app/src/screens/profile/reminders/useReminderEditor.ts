@@ -13,7 +13,7 @@ import {
 import { exceedsActiveLimit, MAX_ACTIVE_REMINDERS } from '../../../domain/reminders/reminderLists';
 import type { ReminderLink } from '../../../domain/reminders/types';
 import { useCurrentMinute } from '../../../hooks/useClock';
-import { useEnableNotifications, useReminderScheduler } from '../../../hooks/useReminderSync';
+import { useEnableNotifications } from '../../../hooks/useReminderSync';
 import { useLeaveGuard } from '../../../hooks/useUnsavedChanges';
 import { useTabNavigation, type TabStackParamList } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
@@ -36,7 +36,6 @@ export function useReminderEditor(
   const navigation = useTabNavigation();
   const stores = useStores();
   const showToast = useShowToast();
-  const scheduler = useReminderScheduler();
   const enableNotifications = useEnableNotifications();
   const now = useCurrentMinute();
   const { clock, createId } = useServices();
@@ -70,9 +69,8 @@ export function useReminderEditor(
     }
     stores.reminder.save(reminder);
     allowLeaving();
-    await enableNotifications();
 
-    const { permission, hasFailed } = scheduler.getState();
+    const { permission, hasFailed } = await enableNotifications();
     // The editor stays open, since its banner reports the failure.
     if (hasFailed) return;
     showToast({
