@@ -1,10 +1,11 @@
 import { addDays, set } from 'date-fns';
 import { invariant } from 'es-toolkit';
 
-import type { CompletedMatch, PlannedMatch } from '../../app/src/domain/matches/types';
+import type { CompletedMatch, MatchResult, PlannedMatch } from '../../app/src/domain/matches/types';
 import { summarizeMatch } from '../../app/src/domain/statistics/summarizeMatch';
 import type { RecordLists } from '../../app/src/storage/collections';
 import { createSeason, type Season } from './createSeason';
+import { createProgressRecords } from './progressRecords';
 import { SAMPLE_OPPONENTS, SAMPLE_PARTNERS } from './sampleMates';
 
 const SCENARIOS: Partial<Record<string, (season: Season, now: Date) => Partial<RecordLists>>> = {
@@ -16,10 +17,8 @@ const SCENARIOS: Partial<Record<string, (season: Season, now: Date) => Partial<R
     matchLog: [],
   }),
   noTags: removeShots,
-  allWins: (season) =>
-    mapCompletedMatches(season, (match) => (match.result === 'win' ? [match] : [])),
-  allLosses: (season) =>
-    mapCompletedMatches(season, (match) => (match.result === 'loss' ? [match] : [])),
+  allWins: (season, now) => filterByResult(season, 'win', now),
+  allLosses: (season, now) => filterByResult(season, 'loss', now),
 };
 
 export function createScenario(name: string, now: Date, matchCount?: number): Partial<RecordLists> {
@@ -51,7 +50,7 @@ function addPlannedMatch(season: Season, now: Date): Season {
 }
 
 function lengthenName(name: string): string {
-  return `${name} Fernández de Córdoba y Montenegro-Valdés`.slice(0, 40);
+  return `${name} Fernández de Córdoba y Montenegro-Valdés`.slice(0, 40).trim();
 }
 
 function lengthenNames(season: Season): Season {
@@ -73,6 +72,15 @@ function mapCompletedMatches(
   const match = season.match.filter((match) => match.status === 'completed').flatMap(mapMatch);
   const matchIds = new Set(match.map(({ id }) => id));
   return { ...season, match, matchLog: season.matchLog.filter(({ id }) => matchIds.has(id)) };
+}
+
+/** Badges, sessions and journal entries follow from the matches, so they are created again. */
+function filterByResult(season: Season, result: MatchResult, now: Date): Season {
+  const filteredSeason = mapCompletedMatches(season, (match) =>
+    match.result === result ? [match] : [],
+  );
+  const matches = filteredSeason.match.filter((match) => match.status === 'completed');
+  return { ...filteredSeason, ...createProgressRecords(matches, now) };
 }
 
 function removeShots(season: Season): Season {
