@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { addDays, format } from 'date-fns';
 
 import { openApp, openTab, pressButton, pressByRole, test } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
@@ -38,8 +39,8 @@ test('gear locker: season', async ({ page }) => {
   await captureScreen(page, 'checklist-item-sheet', 1);
 });
 
-test('gear, checklist and reminder of a match: longNames', async ({ page }) => {
-  await openFromProfile(page, /^Gear Locker/, { scenario: 'longNames' });
+test('gear, checklist and reminder of a match: longNames, 12-hour clock', async ({ page }) => {
+  await openFromProfile(page, /^Gear Locker/, { scenario: 'longNames', region: 'US' });
   await captureScreen(page, 'gear-longNames', 1);
   await pressButton(page, 'Back');
 
@@ -57,7 +58,12 @@ test('gear, checklist and reminder of a match: longNames', async ({ page }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
   await pressButton(page, /^Reminder,/);
+  await page.getByLabel('Date', { exact: true }).fill(format(addDays(new Date(), 2), 'yyyy-MM-dd'));
   await captureScreen(page, 'reminders-editor-longNames', 1);
+  await pressButton(page, 'Save Reminder');
+  await openTab(page, 'Profile');
+  await pressButton(page, /^Reminders/);
+  await captureScreen(page, 'reminders-longNames', 1);
 });
 
 test('reminders: newPlayer, notifications denied', async ({ page }) => {

@@ -11,7 +11,7 @@ test('onboarding', async ({ page }) => {
   await captureScreen(page, 'onboarding-import-error', 1);
 
   await pressButton(page, 'Get Started');
-  await captureScreen(page, 'onboarding-details');
+  await captureScreen(page, 'onboarding-details', 1);
   await page.getByLabel('Your name').fill('Marta');
   await pressButton(page, 'Continue');
   await captureScreen(page, 'onboarding-location');
@@ -40,14 +40,18 @@ test('profile editor and mate editor', async ({ page }) => {
   await pressButton(page, /^Edit Ana/);
   await page.getByLabel('Name', { exact: true }).fill('leo');
   await pressButton(page, 'Save');
-  await captureScreen(page, 'mates-editor');
+  await captureScreen(page, 'mates-editor', 1);
+
+  await pressButton(page, 'Back');
+  await page.getByLabel('Search mates').fill('Zoe');
+  await captureScreen(page, 'mates-no-results', 1);
 });
 
 test('settings', async ({ page }) => {
   await openApp(page, { scenario: 'newPlayer' });
   await openTab(page, 'Profile');
   await pressButton(page, /^Settings/);
-  await captureScreen(page, 'settings');
+  await captureScreen(page, 'settings', 2);
 
   await pressByRole(page, 'radio', 'Blue');
   await importBackup(page, FOREIGN_FILE);

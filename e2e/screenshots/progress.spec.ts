@@ -10,17 +10,12 @@ async function openJournal(page: Page) {
 }
 
 for (const scenario of ['newPlayer', 'season', 'longNames']) {
-  test(`Home, Progress and the journal in ${scenario}`, async ({ page }) => {
+  test(`Home, the XP log and the journal in ${scenario}`, async ({ page }) => {
     await openApp(page, { scenario });
     await expect(getVisibleText(page, 'This Week')).toBeVisible();
     await captureScreen(page, `home-${scenario}`, 2);
 
-    await pressButton(page, 'Log Session');
-    await captureScreen(page, `log-session-${scenario}`, 1);
-    await pressButton(page, 'Back');
-
     await pressButton(page, /day streak$/);
-    await captureScreen(page, `progress-${scenario}`, 4);
     await pressButton(page, 'XP Log');
     await captureScreen(page, `xp-log-${scenario}`, 1);
 
@@ -29,6 +24,16 @@ for (const scenario of ['newPlayer', 'season', 'longNames']) {
     await pressButton(page, 'New Entry');
     await pressButton(page, 'Linked match: None');
     await captureScreen(page, `journal-match-picker-${scenario}`, 1);
+  });
+}
+
+for (const scenario of ['newPlayer', 'season']) {
+  test(`Log Session and Progress in ${scenario}`, async ({ page }) => {
+    await openApp(page, { scenario });
+    await pressButton(page, /day streak$/);
+    await captureScreen(page, `progress-${scenario}`, 3);
+    await pressButton(page, 'Log Session');
+    await captureScreen(page, `log-session-${scenario}`, 1);
   });
 }
 

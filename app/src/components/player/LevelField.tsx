@@ -101,8 +101,10 @@ const createStyles = (colors: Colors) =>
   StyleSheet.create({
     box: { paddingTop: spacing.xs, paddingBottom: GUTTER },
     stepButton: { borderRadius: radius.full, backgroundColor: colors.raisedSurface },
+    // Without `lineHeight`, which moves a single-line input's text off centre on iOS.
     input: {
-      ...textVariants.title,
+      fontSize: textVariants.title.fontSize,
+      fontWeight: textVariants.title.fontWeight,
       minHeight: MIN_TARGET_SIZE,
       width: '70%',
       padding: 0,

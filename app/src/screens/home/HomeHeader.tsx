@@ -7,6 +7,7 @@ import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
 import type { Streak } from '../../domain/progress/streak';
 import { formatLongDay } from '../../format/dates';
+import { formatGreeting } from '../../format/playerLabels';
 import { formatStreak } from '../../format/progressLabels';
 import { useToday } from '../../hooks/useClock';
 import { useTabNavigation } from '../../navigation/types';
@@ -25,7 +26,7 @@ export function HomeHeader({ streak }: { streak: Streak }): ReactNode {
           {formatLongDay(today)}
         </AppText>
         <AppText role="heading" variant="largeTitle" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          Hi, {displayName}
+          {formatGreeting(displayName)}
         </AppText>
       </Column>
       <Touchable

@@ -58,7 +58,7 @@ export function LogSessionScreen({ navigation, route }: TabScreenProps<'LogSessi
         ListEmptyComponent={
           <TipCard
             icon="flame-outline"
-            title="Rest days count too"
+            title="Rest Days Count Too"
             message="Any session keeps your streak going. Completed matches are added for you."
           />
         }

@@ -38,17 +38,17 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
         <Column gap={0} style={styles.features}>
           <ListRow
             icon="tennisball"
-            title="Score as you play"
+            title="Score as You Play"
             subtitle="One tap a point, or just the result"
           />
           <ListRow
             icon="stats-chart"
-            title="See what wins you matches"
+            title="See What Wins You Matches"
             subtitle="Win rate, accuracy and shot patterns"
           />
           <ListRow
             icon="location"
-            title="Book your next court"
+            title="Book Your Next Court"
             subtitle="Compare clubs and their free times"
           />
         </Column>

@@ -17,7 +17,7 @@ export const LOCATION_PROMPT: PermissionPrompt = {
   message: 'Your location puts the nearest clubs first. Without it, you search by postal code.',
   icon: 'navigate',
   secondaryIcons: ['location', 'tennisball', 'location'],
-  privacyTitle: 'Only while you search',
+  privacyTitle: 'Only While You Search',
   privacyMessage: 'It finds clubs, and our server does not keep it.',
   requestLabel: 'Use My Location',
 };
@@ -28,7 +28,7 @@ export const NOTIFICATION_PROMPT: PermissionPrompt = {
   message: 'Get a reminder before matches, tournaments, training and recovery days.',
   icon: 'notifications',
   secondaryIcons: ['tennisball', 'trophy', 'barbell'],
-  privacyTitle: 'Only the reminders you set',
+  privacyTitle: 'Only the Reminders You Set',
   privacyMessage: 'Tanteo sends no news and no offers.',
   requestLabel: 'Turn On Notifications',
 };

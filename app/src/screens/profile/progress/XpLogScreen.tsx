@@ -36,7 +36,7 @@ export function XpLogScreen({ navigation }: TabScreenProps<'XpLog'>): ReactNode 
         ListEmptyComponent={
           <EmptyState
             icon="sparkles-outline"
-            title="No XP yet"
+            title="No XP Yet"
             message="Matches, sessions and journal entries appear here with what they earned."
             action={{ label: 'Log Session', onPress: () => navigation.navigate('LogSession') }}
           />

@@ -28,12 +28,12 @@ export function SettingsScreen(): ReactNode {
       <RowGroup>
         <ListRow
           icon="phone-portrait"
-          title="Stays on this phone"
+          title="Stays on This Phone"
           subtitle="Your profile, mates, matches, stats, journal, gear and reminders. Tanteo has no copy, so export a backup before you change phones."
         />
         <ListRow
           icon="cloud"
-          title="Held by the booking server"
+          title="Held by the Booking Server"
           subtitle="If you sign in, your email address and your bookings, which the booked club also sees. A club search sends your approximate location or a postal code, and neither is kept."
         />
       </RowGroup>
