@@ -22,7 +22,11 @@ async function openSkillEstimate(page: Page, parameters: Record<string, string>)
 for (const scenario of ['season', 'longNames', 'allLosses', 'resultsOnly']) {
   test(`a completed match and its result image: ${scenario}`, async ({ page }) => {
     await openMatch(page, scenario, COMPLETED_MATCH_NAME);
-    await captureScreen(page, `detail-completed-${scenario}`);
+    await captureScreen(
+      page,
+      `detail-completed-${scenario}`,
+      scenario === 'allLosses' ? 1 : undefined,
+    );
     await pressButton(page, 'Share Result');
     await captureScreen(page, `detail-image-${scenario}`, 1);
   });
@@ -53,7 +57,7 @@ for (const endLabel of ['Finish', 'Discard']) {
 test('the skill estimate of a season', async ({ page }) => {
   await openSkillEstimate(page, { scenario: 'season' });
   await captureScreen(page, 'skill-season');
-  await pressByRole(page, 'radio', 'By Match');
+  await pressByRole(page, 'radio', 'Match');
   await captureScreen(page, 'skill-by-match', 1);
   await pressButton(page, 'About Your Level');
   await captureScreen(page, 'skill-explanation', 1);

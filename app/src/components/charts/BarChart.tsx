@@ -3,8 +3,8 @@ import { BarChart as GiftedBarChart } from 'react-native-gifted-charts';
 
 import { mixColors, type ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeContext';
-import { getPlotProps } from './chartAxis';
 import { ChartFrame, type ChartColumn, type ChartProps } from './ChartFrame';
+import { getPlotProps } from './plotLayout';
 
 const MAX_BAR_WIDTH = 32;
 const BAR_WIDTH_RATIO = 0.7;
@@ -24,7 +24,7 @@ export function BarChart({ bars, axis, summary, selection }: BarChartProps): Rea
   const { colors, scheme } = useTheme();
   const stackData = bars.map(({ segments }, barIndex) => {
     if (segments.length === 0) return { stacks: [EMPTY_SEGMENT] };
-    const opacity = !selection || selection.index === barIndex ? 1 : UNSELECTED_OPACITIES[scheme];
+    const opacity = selection.index === barIndex ? 1 : UNSELECTED_OPACITIES[scheme];
     const stacks = segments.map(({ value, color }, index) => {
       const topRadius = index === segments.length - 1 ? BAR_RADIUS : 0;
       return {

@@ -6,24 +6,26 @@ import type { Colors } from '../../theme/colors';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { radius } from '../../theme/tokens';
 import { Touchable } from '../Touchable';
-import { AXIS_LABEL_WIDTH, CHART_HEIGHT, PLOT_MARGIN, type ChartAxis } from './chartAxis';
+import type { ChartAxis } from './chartAxis';
 import { ColumnLabels } from './ColumnLabels';
+import { AXIS_LABEL_WIDTH, CHART_HEIGHT, PLOT_MARGIN } from './plotLayout';
 
 const CURSOR_BASE_HEIGHT = 3;
 
 export type ChartColumn = {
   /** Up to about eight characters. Only a few labels are drawn. */
   label: string;
-  /** The name of the column's tap target; defaults to `label`. */
-  accessibilityLabel?: string;
+  /** The name of the column's tap target. */
+  accessibilityLabel: string;
 };
+
+export type ColumnSelection = { index: number; onSelect: (index: number) => void };
 
 export type ChartProps = {
   axis: ChartAxis;
   /** What the chart shows, for screen readers. */
   summary: string;
-  /** Gives each column a full-height tap target. */
-  selection?: { index: number; onSelect: (index: number) => void };
+  selection: ColumnSelection;
 };
 
 type ChartFrameProps = Omit<ChartProps, 'axis'> & {
@@ -45,27 +47,25 @@ export function ChartFrame({
 
   return (
     <View onLayout={onLayout}>
-      {selection && (
-        <View role="radiogroup" style={styles.targets}>
-          {columns.map(({ label, accessibilityLabel = label }, index) => (
-            <Touchable
-              key={index}
-              role="radio"
-              aria-label={accessibilityLabel}
-              aria-checked={index === selection.index}
-              onPress={() => selection.onSelect(index)}
-              style={styles.target}
-            >
-              {index === selection.index && (
-                <>
-                  <View style={styles.cursorLine} />
-                  <View style={styles.cursorBase} />
-                </>
-              )}
-            </Touchable>
-          ))}
-        </View>
-      )}
+      <View role="radiogroup" style={styles.targets}>
+        {columns.map(({ accessibilityLabel }, index) => (
+          <Touchable
+            key={index}
+            role="radio"
+            aria-label={accessibilityLabel}
+            aria-checked={index === selection.index}
+            onPress={() => selection.onSelect(index)}
+            style={styles.target}
+          >
+            {index === selection.index && (
+              <>
+                <View style={styles.cursorLine} />
+                <View style={styles.cursorBase} />
+              </>
+            )}
+          </Touchable>
+        ))}
+      </View>
       <View accessible role="img" aria-label={summary} style={styles.plot}>
         {canDraw && renderPlot(plotWidth, plotWidth / columns.length)}
       </View>

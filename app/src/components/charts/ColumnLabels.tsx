@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../AppText';
-import { AXIS_LABEL_WIDTH } from './chartAxis';
+import { AXIS_LABEL_WIDTH } from './plotLayout';
 
 const LABEL_WIDTH = 64;
 /** How far the box of the last label may extend into the card's padding. */

@@ -1,12 +1,18 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { BarChart as GiftedBarChart } from 'react-native-gifted-charts';
-import { Circle, Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import { BarChart, type Bar } from './BarChart';
-import { createCountAxis, PERCENT_AXIS } from './chartAxis';
+import { createCountAxis, createPercentAxis, PERCENT_AXIS } from './chartAxis';
 import { LineChart } from './LineChart';
 import { createRadarShape } from './radarGeometry';
+
+const SELECTION = { index: 0, onSelect: jest.fn() };
+
+function buildColumn(label: string) {
+  return { label, accessibilityLabel: label };
+}
 
 function renderChart(chart: ReactElement) {
   render(chart);
@@ -14,8 +20,8 @@ function renderChart(chart: ReactElement) {
 }
 
 function renderLine(values: (number | null)[], axis = PERCENT_AXIS) {
-  const points = values.map((value, index) => ({ label: `Week ${index + 1}`, value }));
-  renderChart(<LineChart points={points} axis={axis} summary="Trend" />);
+  const points = values.map((value, index) => ({ ...buildColumn(`Week ${index + 1}`), value }));
+  renderChart(<LineChart points={points} axis={axis} summary="Trend" selection={SELECTION} />);
 }
 
 function countVisibleSegments() {
@@ -47,6 +53,13 @@ describe('LineChart', () => {
     expect(countVisibleSegments()).toBe(expectedSegmentCount);
   });
 
+  test('draws the whole of a selected dot at the axis minimum', () => {
+    renderLine([0]);
+
+    const { cy, r } = screen.UNSAFE_getByType(Circle).props;
+    expect(cy + r).toBeLessThanOrEqual(screen.UNSAFE_getAllByType(Svg).at(-1).props.height);
+  });
+
   test('labels an axis that does not start at zero', () => {
     renderLine([3.5], { min: 1, max: 7, step: 2 });
 
@@ -71,13 +84,13 @@ describe('LineChart', () => {
   });
 });
 
-test('draws a bar of zero as a sliver and a gap as nothing', () => {
+test('draws a bar of zero with a minimum height and a gap with none', () => {
   const bars: Bar[] = [
-    { label: 'Zero', segments: [{ value: 0, color: 'accent' }] },
-    { label: 'Gap', segments: [] },
+    { ...buildColumn('Zero'), segments: [{ value: 0, color: 'accent' }] },
+    { ...buildColumn('Gap'), segments: [] },
   ];
 
-  renderChart(<BarChart bars={bars} axis={PERCENT_AXIS} summary="Trend" />);
+  renderChart(<BarChart bars={bars} axis={PERCENT_AXIS} summary="Trend" selection={SELECTION} />);
 
   const { stackData } = screen.UNSAFE_getByType(GiftedBarChart).props;
   expect(stackData.slice(-2)).toMatchObject([
@@ -91,6 +104,15 @@ test.each([
   [[3, 13], { min: 0, max: 14, step: 7 }],
 ])('gives the counts %j an axis of whole steps', (counts, expectedAxis) => {
   expect(createCountAxis(counts)).toEqual(expectedAxis);
+});
+
+test.each([
+  [[], { min: 40, max: 60, step: 10 }],
+  [[48, 53], { min: 40, max: 60, step: 10 }],
+  [[34, 72], { min: 30, max: 80, step: 25 }],
+  [[0, 100], { min: 0, max: 100, step: 50 }],
+])('fits an axis to the percentages %j', (percents, expectedAxis) => {
+  expect(createPercentAxis(percents)).toEqual(expectedAxis);
 });
 
 test('leaves a radar axis without a ratio out of the outline', () => {

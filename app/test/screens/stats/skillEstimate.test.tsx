@@ -30,7 +30,7 @@ describe('after seven wins', () => {
   });
 
   test('charts the level by month', async () => {
-    await pressByRole('radio', 'By Month');
+    await pressByRole('radio', 'Month');
 
     expect(screen.getByRole('img', { name: 'Level by month: 4.3, 4.7' })).toBeOnTheScreen();
   });
@@ -39,6 +39,12 @@ describe('after seven wins', () => {
     await pressByRole('radio', /^3\.8/);
 
     expect(screen.getByText('after the match on 30 Dec 2026')).toBeOnTheScreen();
+  });
+
+  test('steps to the previous estimate', async () => {
+    await pressButton('Previous match');
+
+    expect(screen.getByText('after the match on 31 Dec 2026')).toBeOnTheScreen();
   });
 
   test('says how many more shots the tips need', () => {

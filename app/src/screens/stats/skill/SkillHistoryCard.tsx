@@ -2,8 +2,10 @@ import { format } from 'date-fns';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { AppText } from '../../../components/AppText';
+import { ColumnStepper } from '../../../components/charts/ColumnStepper';
 import { LineChart } from '../../../components/charts/LineChart';
 import { Row } from '../../../components/Layout';
+import type { Option } from '../../../components/option';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StatCard } from '../../../components/stats/StatCard';
 import { parseLocalDate, type LocalDate } from '../../../domain/calendar/localDate';
@@ -12,7 +14,6 @@ import {
   getLevelRange,
   listLevelsByMatch,
   listLevelsByMonth,
-  type DatedLevel,
 } from '../../../domain/skill/skillTrend';
 import { formatLevel } from '../../../format/numbers';
 import { useToday } from '../../../hooks/useClock';
@@ -20,28 +21,21 @@ import { useToday } from '../../../hooks/useClock';
 /** A history of at least this many months opens by month. */
 const LONG_HISTORY_MONTH_COUNT = 4;
 
-const INTERVAL_OPTIONS = [
-  { value: 'match', label: 'By Match' },
-  { value: 'month', label: 'By Month' },
-] as const;
+type Interval = 'match' | 'month';
 
-type Interval = (typeof INTERVAL_OPTIONS)[number]['value'];
+const INTERVAL_OPTIONS: Option<Interval>[] = [
+  { value: 'match', label: 'Match' },
+  { value: 'month', label: 'Month' },
+];
 
 const DATE_PATTERNS = {
   match: { label: 'd MMM', caption: "'after the match on' d MMM yyyy" },
   month: { label: 'MMM', caption: "'in' MMMM yyyy" },
 };
 
-export function SkillHistoryCard({ estimates }: { estimates: SkillEstimate[] }): ReactNode {
-  const today = useToday();
-  const levelsByInterval = useMemo(
-    () => ({ match: listLevelsByMatch(estimates), month: listLevelsByMonth(estimates, today) }),
-    [estimates, today],
-  );
-  const [selectedInterval, setSelectedInterval] = useState<Interval>(
-    levelsByInterval.month.length >= LONG_HISTORY_MONTH_COUNT ? 'month' : 'match',
-  );
+type EstimatesProps = { estimates: SkillEstimate[] };
 
+export function SkillHistoryCard({ estimates }: EstimatesProps): ReactNode {
   return (
     <StatCard
       title="Level History"
@@ -52,38 +46,43 @@ export function SkillHistoryCard({ estimates }: { estimates: SkillEstimate[] }):
           This is your first estimate. The line starts with your next match.
         </AppText>
       ) : (
-        <>
-          <LevelChart
-            key={selectedInterval}
-            levels={levelsByInterval[selectedInterval]}
-            interval={selectedInterval}
-          />
-          <SegmentedControl
-            label="Level history interval"
-            options={INTERVAL_OPTIONS}
-            value={selectedInterval}
-            onChange={setSelectedInterval}
-          />
-        </>
+        <LevelChart estimates={estimates} />
       )}
     </StatCard>
   );
 }
 
-function LevelChart({ levels, interval }: { levels: DatedLevel[]; interval: Interval }): ReactNode {
-  const [tappedIndex, setTappedIndex] = useState(Infinity);
-  const selectedIndex = Math.min(tappedIndex, levels.length - 1);
-  const selectedLevel = levels[selectedIndex];
+function LevelChart({ estimates }: EstimatesProps): ReactNode {
+  const today = useToday();
+  const monthlyLevels = useMemo(() => listLevelsByMonth(estimates, today), [estimates, today]);
+  const [interval, setChartInterval] = useState<Interval>(
+    monthlyLevels.length >= LONG_HISTORY_MONTH_COUNT ? 'month' : 'match',
+  );
+  const [requestedIndex, setRequestedIndex] = useState<number | null>(null);
+  const levels = interval === 'month' ? monthlyLevels : listLevelsByMatch(estimates);
+  const lastIndex = levels.length - 1;
+  const selection = {
+    index: Math.min(requestedIndex ?? lastIndex, lastIndex),
+    onSelect: setRequestedIndex,
+  };
+  const selectedLevel = levels[selection.index];
   if (!selectedLevel) return null;
 
   const { min, max } = getLevelRange(levels);
   const formatDate = (date: LocalDate, usage: 'label' | 'caption'): string =>
     format(parseLocalDate(date), DATE_PATTERNS[interval][usage]);
 
+  function changeInterval(nextInterval: Interval): void {
+    setChartInterval(nextInterval);
+    setRequestedIndex(null);
+  }
+
   return (
     <>
       <Row align="baseline" accessible aria-live="polite">
-        <AppText variant="largeTitle">{formatLevel(selectedLevel.level)}</AppText>
+        <AppText variant="largeTitle" maxFontSizeMultiplier={1.3}>
+          {formatLevel(selectedLevel.level)}
+        </AppText>
         <AppText variant="caption" color="secondaryText" style={{ flex: 1 }}>
           {formatDate(selectedLevel.date, 'caption')}
         </AppText>
@@ -96,8 +95,16 @@ function LevelChart({ levels, interval }: { levels: DatedLevel[]; interval: Inte
         }))}
         axis={{ min, max, step: (max - min) / 2, formatLabel: formatLevel }}
         summary={`Level by ${interval}: ${levels.map(({ level }) => formatLevel(level)).join(', ')}`}
-        selection={{ index: selectedIndex, onSelect: setTappedIndex }}
+        selection={selection}
       />
+      <ColumnStepper columnName={interval} columnCount={levels.length} selection={selection}>
+        <SegmentedControl
+          label="Interval"
+          options={INTERVAL_OPTIONS}
+          value={interval}
+          onChange={changeInterval}
+        />
+      </ColumnStepper>
     </>
   );
 }

@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { BarChart, type Bar } from '../../../components/charts/BarChart';
-import { createCountAxis, PERCENT_AXIS } from '../../../components/charts/chartAxis';
+import {
+  createCountAxis,
+  createPercentAxis,
+  PERCENT_AXIS,
+} from '../../../components/charts/chartAxis';
 import type { ChartColumn, ChartProps } from '../../../components/charts/ChartFrame';
 import { Legend, type LegendEntry } from '../../../components/charts/Legend';
 import { LineChart, type LinePoint } from '../../../components/charts/LineChart';
@@ -19,8 +23,11 @@ type TrendChartProps = Omit<ChartProps, 'axis'> & { type: TrendChartType; column
 
 export function TrendChart({ type, columns, ...chartProps }: TrendChartProps): ReactNode {
   switch (type) {
-    case 'line':
-      return <LineChart points={columns.map(toLinePoint)} axis={PERCENT_AXIS} {...chartProps} />;
+    case 'line': {
+      const points = columns.map(toLinePoint);
+      const axis = createPercentAxis(points.flatMap(({ value }) => value ?? []));
+      return <LineChart points={points} axis={axis} {...chartProps} />;
+    }
     case 'bars':
       return <BarChart bars={columns.map(toPercentBar)} axis={PERCENT_AXIS} {...chartProps} />;
     case 'stackedBars': {

@@ -1,16 +1,23 @@
 import { invariant } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
+import { ColumnStepper } from '../../../components/charts/ColumnStepper';
+import type { Option } from '../../../components/option';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { Trend, TrendInterval } from '../../../domain/statistics/trendBuckets';
 import { MISSING_VALUE } from '../../../format/numbers';
 import { formatBucketLabel, formatBucketName } from '../../../format/trendLabels';
 import { useTabNavigation } from '../../../navigation/types';
 import type { ScopeProps } from '../useStatsScope';
 import { TrendChart } from './TrendChart';
-import { TrendControls } from './TrendControls';
 import { TrendHeadline } from './TrendHeadline';
 import { describeBucket, type TrendMetric } from './trendMetric';
 import { getTrendWindow, WINDOW_SIZES, type TrendPosition } from './trendWindow';
+
+const INTERVAL_OPTIONS: Option<TrendInterval>[] = [
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+];
 
 type TrendPanelProps<Values> = ScopeProps & { trend: Trend<Values>; metric: TrendMetric<Values> };
 
@@ -21,13 +28,11 @@ export function TrendPanel<Values>({ scope, trend, metric }: TrendPanelProps<Val
     trend.week.length > WINDOW_SIZES.week ? 'month' : 'week',
   );
   const [position, setPosition] = useState<TrendPosition>({});
-  const { buckets, selectedIndex, pageIndex, pageCount } = getTrendWindow(
-    trend[interval],
-    WINDOW_SIZES[interval],
-    position,
-  );
+  const buckets = trend[interval];
+  const windowSize = WINDOW_SIZES[interval];
+  const { startIndex, selectedIndex } = getTrendWindow(buckets, windowSize, position);
 
-  const columns = buckets.map((bucket) => {
+  const columns = buckets.slice(startIndex, startIndex + windowSize).map((bucket) => {
     const name = formatBucketName(bucket, interval, scope);
     const reading = describeBucket(bucket, metric);
     return {
@@ -40,7 +45,7 @@ export function TrendPanel<Values>({ scope, trend, metric }: TrendPanelProps<Val
       accessibilityLabel: `${name}: ${reading.value}, ${reading.detail}`,
     };
   });
-  const selectedColumn = columns[selectedIndex];
+  const selectedColumn = columns[selectedIndex - startIndex];
   invariant(selectedColumn, 'A trend always has a bucket for today');
   const { name, reading, matchIds } = selectedColumn;
   const values = columns.map((column) => column.reading.value.replace(MISSING_VALUE, 'no value'));
@@ -49,8 +54,11 @@ export function TrendPanel<Values>({ scope, trend, metric }: TrendPanelProps<Val
     navigation.navigate('StatsMatches', { title: name, matchIds });
   }
 
-  function selectColumn(index: number): void {
-    setPosition({ pageIndex, selectedDate: buckets[index]?.startDate });
+  function selectBucket(index: number): void {
+    setPosition({
+      startDate: buckets[startIndex]?.startDate,
+      selectedDate: buckets[index]?.startDate,
+    });
   }
 
   function changeInterval(nextInterval: TrendInterval): void {
@@ -69,15 +77,23 @@ export function TrendPanel<Values>({ scope, trend, metric }: TrendPanelProps<Val
         type={metric.chartType}
         columns={columns}
         summary={`${metric.label} by ${interval}, oldest first: ${values.join(', ')}`}
-        selection={{ index: selectedIndex, onSelect: selectColumn }}
+        selection={{
+          index: selectedIndex - startIndex,
+          onSelect: (columnIndex) => selectBucket(startIndex + columnIndex),
+        }}
       />
-      <TrendControls
-        interval={interval}
-        pageIndex={pageIndex}
-        pageCount={pageCount}
-        onChangeInterval={changeInterval}
-        onChangePage={(index) => setPosition({ pageIndex: index })}
-      />
+      <ColumnStepper
+        columnName={interval}
+        columnCount={buckets.length}
+        selection={{ index: selectedIndex, onSelect: selectBucket }}
+      >
+        <SegmentedControl
+          label="Interval"
+          options={INTERVAL_OPTIONS}
+          value={interval}
+          onChange={changeInterval}
+        />
+      </ColumnStepper>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { inRange } from 'es-toolkit';
 
 import type { LocalDate } from '../../../domain/calendar/localDate';
 import type { TrendBucket, TrendInterval } from '../../../domain/statistics/trendBuckets';
@@ -6,36 +6,28 @@ import type { TrendBucket, TrendInterval } from '../../../domain/statistics/tren
 /** Three months touch up to 14 weeks, and twelve months touch 13 calendar months. */
 export const WINDOW_SIZES: Record<TrendInterval, number> = { week: 14, month: 13 };
 
-/** Page 0 is the newest. An absent field follows the latest bucket with a match. */
-export type TrendPosition = { pageIndex?: number; selectedDate?: LocalDate };
+/** The first visible bucket and the selected one, by date because a filter shifts the indexes. */
+export type TrendPosition = { startDate?: LocalDate; selectedDate?: LocalDate };
 
-type TrendWindow<Bucket> = {
-  buckets: Bucket[];
-  selectedIndex: number;
-  pageIndex: number;
-  pageCount: number;
-};
+type TrendWindow = { startIndex: number; selectedIndex: number };
 
-/** Returns the page of `allBuckets` at `position`. The oldest page overlaps the next to stay full. */
-export function getTrendWindow<Bucket extends TrendBucket>(
-  allBuckets: Bucket[],
+/**
+ * Resolves `position` to indexes of `buckets`. The selection defaults to the latest bucket with a
+ * match, and the window moves only if it does not contain the selection.
+ */
+export function getTrendWindow(
+  buckets: TrendBucket[],
   size: number,
   position: TrendPosition,
-): TrendWindow<Bucket> {
-  const pageCount = Math.ceil(allBuckets.length / size);
-  const defaultPageIndex = Math.floor(
-    (allBuckets.length - 1 - findDefaultIndex(allBuckets)) / size,
-  );
-  const pageIndex = clamp(position.pageIndex ?? defaultPageIndex, 0, pageCount - 1);
-  const startIndex = Math.max(0, allBuckets.length - (pageIndex + 1) * size);
-  const buckets = allBuckets.slice(startIndex, startIndex + size);
+): TrendWindow {
+  const startIndex = buckets.findIndex((bucket) => bucket.startDate === position.startDate);
   const index = buckets.findIndex((bucket) => bucket.startDate === position.selectedDate);
-  return {
-    buckets,
-    selectedIndex: index >= 0 ? index : findDefaultIndex(buckets),
-    pageIndex,
-    pageCount,
-  };
+  const selectedIndex = index >= 0 ? index : findDefaultIndex(buckets);
+  if (startIndex >= 0 && inRange(selectedIndex, startIndex, startIndex + size)) {
+    return { startIndex, selectedIndex };
+  }
+  const laterPageCount = Math.floor((buckets.length - 1 - selectedIndex) / size);
+  return { startIndex: Math.max(0, buckets.length - (laterPageCount + 1) * size), selectedIndex };
 }
 
 function findDefaultIndex(buckets: TrendBucket[]): number {
