@@ -5,7 +5,13 @@ import { getLevelRatio } from '../domain/skill/skillTrend';
 import { countLost } from '../domain/statistics/winCount';
 import { formatLevel, formatPercent, formatQuantity } from './numbers';
 import { SHOT_TYPE_LABELS } from './shotLabels';
-import { formatOutcomes, formatWinCount, getDirection, type RateChange } from './statsLabels';
+import {
+  formatOutcomes,
+  formatProportion,
+  formatWinCount,
+  getDirection,
+  type RateChange,
+} from './statsLabels';
 
 type SkillFactor = { label: string; value: string; ratio: number | null; caption: string };
 
@@ -28,7 +34,7 @@ export function describeLevelChange(change: number): RateChange {
 
 /** `Backhand · 36% (9 of 25)`. */
 export function formatTipTitle({ type, accuracy }: SkillTip): string {
-  return `${SHOT_TYPE_LABELS[type]} · ${formatPercent(accuracy.ratio)} (${formatWinCount(accuracy)})`;
+  return `${SHOT_TYPE_LABELS[type]} · ${formatProportion(accuracy)}`;
 }
 
 /** `4 more winners or errors`. */

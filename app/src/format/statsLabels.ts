@@ -1,7 +1,10 @@
 import type { WinCount } from '../domain/statistics/matchSummary';
-import { PERIOD_LENGTH_LABELS, type Period } from '../domain/statistics/period';
-import { countLost, type Rate } from '../domain/statistics/winCount';
+import type { Period } from '../domain/statistics/period';
+import { countLost, MIN_SAMPLE_SIZE, type Rate } from '../domain/statistics/winCount';
 import { formatCount, formatPercent, formatQuantity } from './numbers';
+import { PERIOD_LENGTH_LABELS } from './periodLabels';
+
+export const MISSING_ACCURACY_NOTE = `A shot needs ${MIN_SAMPLE_SIZE} winners or errors for an accuracy.`;
 
 const CASE_NOUNS = {
   match: ['match', 'matches'],
@@ -41,6 +44,11 @@ export function formatCases(count: number, unit: CaseUnit): string {
 /** `384 of 684`. */
 export function formatWinCount({ wonCount, totalCount }: WinCount): string {
   return `${formatCount(wonCount)} of ${formatCount(totalCount)}`;
+}
+
+/** `56% (384 of 684)`. `count` must have a case. */
+export function formatProportion(count: WinCount): string {
+  return `${formatPercent(count.wonCount / count.totalCount)} (${formatWinCount(count)})`;
 }
 
 /** `20 won · 13 lost`. */
@@ -86,10 +94,9 @@ export function getDirection(difference: number): Direction {
 /** Returns `null` unless both periods have a value. Equal whole percentages are unchanged. */
 export function describeChange(rate: Rate, previous: Rate, period: Period): RateChange | null {
   if (period === 'allTime' || rate.ratio === null || previous.ratio === null) return null;
-  const previousPercent = formatPercent(previous.ratio);
-  const isUnchanged = formatPercent(rate.ratio) === previousPercent;
+  const isUnchanged = formatPercent(rate.ratio) === formatPercent(previous.ratio);
   const direction = getDirection(isUnchanged ? 0 : rate.ratio - previous.ratio);
-  const baseline = `${previousPercent} (${formatWinCount(previous)})`;
+  const baseline = formatProportion(previous);
   return {
     direction,
     text: `${CHANGE_PREFIXES[direction]} ${baseline} the ${PERIOD_LENGTH_LABELS[period]} before`,

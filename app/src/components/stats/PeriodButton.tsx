@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { Chip } from '../Chip';
 import { createOptions } from '../option';
 import { OptionSheet } from '../OptionSheet';
-import { PERIOD_LABELS, PERIODS, type Period } from '../../domain/statistics/period';
+import { PERIODS, type Period } from '../../domain/statistics/period';
+import { PERIOD_LABELS } from '../../format/periodLabels';
 
 const PERIOD_OPTIONS = createOptions(PERIODS, PERIOD_LABELS);
 

@@ -12,26 +12,35 @@ import {
 } from '../../format/statsLabels';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { MetricBar } from '../MetricBar';
 import { ProgressBar } from '../ProgressBar';
 import { Ring } from '../Ring';
+import { Touchable } from '../Touchable';
 
 type RateProps = { label: string; rate: Rate; unit: CaseUnit };
 
+type PressableRateProps = RateProps & { onPress?: () => void };
+
 /** A rate across the full width of a card. */
-export function RateBar({ label, rate, unit }: RateProps): ReactNode {
+export function RateBar(props: PressableRateProps): ReactNode {
+  const { label, rate, unit, onPress } = props;
+
   return (
-    <View accessible aria-label={formatRateLabel(label, rate, unit)}>
-      <View aria-hidden>
-        <MetricBar
-          label={label}
-          value={formatPercent(rate.ratio)}
-          ratio={rate.ratio}
-          caption={describeRate(rate, unit)}
-        />
-      </View>
-    </View>
+    <RateTarget {...props}>
+      <Row aria-hidden>
+        <Column fill>
+          <MetricBar
+            label={label}
+            value={formatPercent(rate.ratio)}
+            ratio={rate.ratio}
+            caption={describeRate(rate, unit)}
+          />
+        </Column>
+        {onPress && <Icon name="chevron-forward" size={16} color="secondaryText" />}
+      </Row>
+    </RateTarget>
   );
 }
 
@@ -44,15 +53,24 @@ export function RateComparison({ children }: { children: ReactNode }): ReactNode
   );
 }
 
-export function RateColumn({ label, rate, unit }: RateProps): ReactNode {
+export function RateColumn(props: PressableRateProps): ReactNode {
+  const { label, rate, unit, onPress } = props;
+
   return (
-    <Column fill gap={spacing.xs} accessible aria-label={formatRateLabel(label, rate, unit)}>
-      <AppText variant="captionStrong">{label}</AppText>
-      <AppText variant="title" maxFontSizeMultiplier={1.3}>
-        {formatPercent(rate.ratio)}
-      </AppText>
-      <ProgressBar ratio={rate.ratio} />
-      <RateCounts rate={rate} unit={unit} align="left" />
+    <Column fill>
+      <RateTarget {...props}>
+        <Column gap={spacing.xs}>
+          <AppText variant="captionStrong">{label}</AppText>
+          <Row justify="space-between">
+            <AppText variant="title" maxFontSizeMultiplier={1.3}>
+              {formatPercent(rate.ratio)}
+            </AppText>
+            {onPress && <Icon name="chevron-forward" size={16} color="secondaryText" />}
+          </Row>
+          <ProgressBar ratio={rate.ratio} />
+          <RateCounts rate={rate} unit={unit} align="left" />
+        </Column>
+      </RateTarget>
     </Column>
   );
 }
@@ -83,6 +101,27 @@ export function RatesBySet({ rates, unit }: { rates: Rate[]; unit: CaseUnit }): 
         <RateColumn key={index} label={`Set ${index + 1}`} rate={rate} unit={unit} />
       ))}
     </RateComparison>
+  );
+}
+
+/** Makes a figure one element for screen readers, and a button if it has `onPress`. */
+function RateTarget({
+  label,
+  rate,
+  unit,
+  onPress,
+  children,
+}: PressableRateProps & { children: ReactNode }): ReactNode {
+  const accessibilityLabel = formatRateLabel(label, rate, unit);
+
+  return onPress ? (
+    <Touchable aria-label={accessibilityLabel} onPress={onPress}>
+      {children}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={accessibilityLabel}>
+      {children}
+    </View>
   );
 }
 

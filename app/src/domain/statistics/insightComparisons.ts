@@ -1,7 +1,8 @@
+import type { Mate } from '../players/types';
 import { SHOT_TYPES, type ShotType } from '../scoring/types';
 import type { MatchSummary, WinCount } from './matchSummary';
 import { listPartnerRows } from './mateStats';
-import { PERIOD_LENGTH_LABELS, splitByPeriod } from './period';
+import { splitByPeriod, type BoundedPeriod } from './period';
 import { listSummaries } from './playerHistory';
 import { countWins } from './results';
 import { sumShotsOfType } from './shotTypeStats';
@@ -11,22 +12,13 @@ import { subtractWinCount, sumWinCounts } from './winCount';
 /** Each comparison is another chance of a false positive, so their number is bounded. */
 const MAX_COMPARED_PARTNER_COUNT = 4;
 
-export type InsightSubject =
-  | { kind: 'shotChange' | 'weakestShot'; shotType: ShotType }
-  | { kind: 'partner'; mateId: string }
+type ComparisonSubject =
+  | { kind: 'shotChange'; shotType: ShotType; period: BoundedPeriod }
+  | { kind: 'partner'; mate: Mate }
   | { kind: 'laterSetPoints' | 'laterSetAccuracy' | 'pressureAccuracy' };
 
 /** Two proportions that become an insight if they differ by more than chance. */
-export type Comparison = {
-  subject: InsightSubject;
-  sample: WinCount;
-  baseline: WinCount;
-  titleIfHigher: string;
-  titleIfLower: string;
-  /** The words that follow each proportion in the sentence. */
-  sampleLabel: string;
-  baselineLabel: string;
-};
+export type Comparison = ComparisonSubject & { sample: WinCount; baseline: WinCount };
 
 export function listComparisons(scope: StatsScope): Comparison[] {
   const summaries = listSummaries(scope.matches);
@@ -40,20 +32,18 @@ export function listComparisons(scope: StatsScope): Comparison[] {
 }
 
 function compareShotsOverTime(scope: StatsScope): Comparison[] {
-  // All time has no previous period, so recent form stands in for it.
+  // All time has no previous period, so its last 3 months are compared instead.
   const period = scope.period === 'allTime' ? 'last3Months' : scope.period;
   const { matches, previousMatches } =
     scope.period === 'allTime' ? splitByPeriod(scope.matches, period, scope.today) : scope;
   const summaries = listSummaries(matches);
   const previousSummaries = listSummaries(previousMatches);
   return SHOT_TYPES.map((shotType) => ({
-    subject: { kind: 'shotChange', shotType },
+    kind: 'shotChange',
+    shotType,
+    period,
     sample: sumShotsOfType(summaries, shotType).accuracy,
     baseline: sumShotsOfType(previousSummaries, shotType).accuracy,
-    titleIfHigher: `Your ${shotType} is improving`,
-    titleIfLower: `Your ${shotType} is slipping`,
-    sampleLabel: `in the last ${PERIOD_LENGTH_LABELS[period]}`,
-    baselineLabel: `in the ${PERIOD_LENGTH_LABELS[period]} before`,
   }));
 }
 
@@ -61,13 +51,9 @@ function compareLaterSetPoints(summaries: MatchSummary[]): Comparison {
   const allSets = sumWinCounts(summaries, (summary) => summary.points);
   const firstSet = sumWinCounts(summaries, (summary) => summary.pointsBySet[0]);
   return {
-    subject: { kind: 'laterSetPoints' },
+    kind: 'laterSetPoints',
     sample: subtractWinCount(allSets, firstSet),
     baseline: firstSet,
-    titleIfHigher: 'You grow into your matches',
-    titleIfLower: 'You fade after the first set',
-    sampleLabel: 'of points won in later sets',
-    baselineLabel: 'in the first set',
   };
 }
 
@@ -75,13 +61,9 @@ function compareLaterSetAccuracy(summaries: MatchSummary[]): Comparison {
   const allSets = sumWinCounts(summaries, (summary) => summary.accuracy);
   const firstSet = sumWinCounts(summaries, (summary) => summary.accuracyBySet[0]);
   return {
-    subject: { kind: 'laterSetAccuracy' },
+    kind: 'laterSetAccuracy',
     sample: subtractWinCount(allSets, firstSet),
     baseline: firstSet,
-    titleIfHigher: 'Your shots sharpen after the first set',
-    titleIfLower: 'Errors creep in after the first set',
-    sampleLabel: 'accuracy in later sets',
-    baselineLabel: 'in the first set',
   };
 }
 
@@ -89,13 +71,9 @@ function comparePressureAccuracy(summaries: MatchSummary[]): Comparison {
   const allPoints = sumWinCounts(summaries, (summary) => summary.accuracy);
   const pressurePoints = sumWinCounts(summaries, (summary) => summary.pressureAccuracy);
   return {
-    subject: { kind: 'pressureAccuracy' },
+    kind: 'pressureAccuracy',
     sample: pressurePoints,
     baseline: subtractWinCount(allPoints, pressurePoints),
-    titleIfHigher: 'You rise to the big points',
-    titleIfLower: 'Your accuracy drops under pressure',
-    sampleLabel: 'accuracy on pressure points',
-    baselineLabel: 'on the rest',
   };
 }
 
@@ -104,12 +82,9 @@ function comparePartners(scope: StatsScope): Comparison[] {
   return listPartnerRows(scope)
     .slice(0, MAX_COMPARED_PARTNER_COUNT)
     .map(({ mate, winRate }) => ({
-      subject: { kind: 'partner', mateId: mate.id },
+      kind: 'partner',
+      mate,
       sample: winRate,
       baseline: subtractWinCount(allPartners, winRate),
-      titleIfHigher: `You win more with ${mate.name}`,
-      titleIfLower: `Wins come harder with ${mate.name}`,
-      sampleLabel: 'of matches won together',
-      baselineLabel: 'with other partners',
     }));
 }

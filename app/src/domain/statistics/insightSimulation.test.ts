@@ -71,7 +71,9 @@ test('a 25-point change over 100 shots a side is found for at least 70% of playe
       simulateHundredLobs(random, PREVIOUS_PERIOD_DATE, 0.375),
       simulateHundredLobs(random, CURRENT_PERIOD_DATE, 0.625),
     ]);
-    return findInsights(scope).some(({ title }) => title === 'Your lob is improving');
+    return findInsights(scope).some(
+      (insight) => insight.kind === 'shotChange' && insight.zScore > 0,
+    );
   });
 
   expect(detections.length).toBeGreaterThanOrEqual(700);

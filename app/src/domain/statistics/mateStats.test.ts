@@ -37,14 +37,12 @@ test('lists partners by matches played, with results and game difference', () =>
   expect(computeMateStats(scope).partners).toMatchObject([
     {
       mate: { name: 'Leo' },
-      winRate: { wonCount: 4, ratio: 0.8 },
-      lostCount: 1,
+      winRate: { wonCount: 4, totalCount: 5, ratio: 0.8 },
       gameDifference: 15,
     },
     {
       mate: { name: 'Irene' },
-      winRate: { wonCount: 0, ratio: null },
-      lostCount: 1,
+      winRate: { wonCount: 0, totalCount: 1, ratio: null },
       gameDifference: -8,
     },
   ]);

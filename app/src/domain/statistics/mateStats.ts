@@ -11,7 +11,6 @@ export type MateResults = {
   /** Includes matches without a result. */
   matchCount: number;
   winRate: Rate;
-  lostCount: number;
   /** Our games minus theirs. */
   gameDifference: number;
   latestResults: LatestResult[];
@@ -42,11 +41,7 @@ export function computeMateStats(scope: StatsScope): MateStats {
   };
 }
 
-/** Takes a `StatsScope` for the filtered figures, or a `PlayerHistory` for all of them. */
-export function computeMateDetail(
-  { matches }: Pick<StatsScope, 'matches'>,
-  mateId: string,
-): MateDetail {
+export function computeMateDetail({ matches }: StatsScope, mateId: string): MateDetail {
   const isPartner = (match: CompletedMatch): boolean => match.partnerId === mateId;
   const isOpponent = (match: CompletedMatch): boolean => match.opponentIds.includes(mateId);
   return {
@@ -80,12 +75,10 @@ function listMateRows(
 }
 
 function computeMateResults(matches: CompletedMatch[]): MateResults {
-  const wins = countWins(matches);
   const games = countGamesWon(matches);
   return {
     matchCount: matches.length,
-    winRate: toRate(wins),
-    lostCount: countLost(wins),
+    winRate: toRate(countWins(matches)),
     gameDifference: games.wonCount - countLost(games),
     latestResults: listLatestResults(matches),
   };

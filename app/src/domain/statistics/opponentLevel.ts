@@ -3,15 +3,14 @@ import { round } from 'es-toolkit';
 import type { CompletedMatch } from '../matches/types';
 import { computeSkillHistory } from '../skill/skillHistory';
 import { getOpponentLevels } from './playerHistory';
-import { countWins } from './results';
+import { computeGroupWinRate, type MatchRate } from './results';
 import type { StatsScope } from './statsScope';
-import { toRate, type Rate } from './winCount';
 
 const MAX_SIMILAR_LEVEL_DIFFERENCE = 0.5;
 
 type RelativeLevel = 'stronger' | 'similar' | 'weaker';
 
-export type OpponentLevelRates = Record<RelativeLevel, Rate>;
+export type OpponentLevelRates = Record<RelativeLevel, MatchRate>;
 
 /** Groups win rate by the opponents' mean level against the player's level before each match. */
 export function computeOpponentLevelRates({ matches, history }: StatsScope): OpponentLevelRates {
@@ -26,9 +25,9 @@ export function computeOpponentLevelRates({ matches, history }: StatsScope): Opp
     groups[compareLevels((firstLevel + secondLevel) / 2, playerLevel)].push(match);
   }
   return {
-    stronger: toRate(countWins(groups.stronger)),
-    similar: toRate(countWins(groups.similar)),
-    weaker: toRate(countWins(groups.weaker)),
+    stronger: computeGroupWinRate(groups.stronger),
+    similar: computeGroupWinRate(groups.similar),
+    weaker: computeGroupWinRate(groups.weaker),
   };
 }
 

@@ -15,7 +15,6 @@ describe('win rate', () => {
   test('leaves out matches without a result', () => {
     expect(computeOverview(buildMatchSeries('WWNLW')).totals).toMatchObject({
       matchCount: 5,
-      lostCount: 1,
       winRate: { wonCount: 3, totalCount: 4, ratio: 0.75 },
     });
   });

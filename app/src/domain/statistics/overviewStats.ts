@@ -15,14 +15,13 @@ import { computeAccuracy } from './shotTypeStats';
 import type { StatsScope } from './statsScope';
 import { computeTrend, type Trend } from './trendBuckets';
 import { computeWinBreakdown, type WinBreakdown } from './winBreakdown';
-import { countLost, sumRate, toRate, type Rate } from './winCount';
+import { sumRate, toRate, type Rate } from './winCount';
 
 /** The headline figures of a period, a week or a month. */
 export type PeriodTotals = {
   /** Includes matches without a result. */
   matchCount: number;
   winRate: Rate;
-  lostCount: number;
   accuracy: Rate;
   gamesWon: Rate;
   pointsWon: Rate;
@@ -62,11 +61,9 @@ export function computeOverviewStats(scope: StatsScope): OverviewStats {
 }
 
 function computePeriodTotals(matches: CompletedMatch[]): PeriodTotals {
-  const winRate = computeWinRate(matches);
   return {
     matchCount: matches.length,
-    winRate,
-    lostCount: countLost(winRate),
+    winRate: computeWinRate(matches),
     accuracy: computeAccuracy(matches),
     gamesWon: toRate(countGamesWon(matches)),
     pointsWon: sumRate(matches, (match) => match.summary?.points),

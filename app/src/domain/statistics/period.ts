@@ -7,20 +7,6 @@ export const PERIODS = ['last30Days', 'last3Months', 'lastYear', 'allTime'] as c
 export type Period = (typeof PERIODS)[number];
 export type BoundedPeriod = Exclude<Period, 'allTime'>;
 
-export const PERIOD_LABELS: Record<Period, string> = {
-  last30Days: 'Last 30 days',
-  last3Months: 'Last 3 months',
-  lastYear: 'Last 12 months',
-  allTime: 'All time',
-};
-
-/** For sentences such as "the 3 months before". */
-export const PERIOD_LENGTH_LABELS: Record<BoundedPeriod, string> = {
-  last30Days: '30 days',
-  last3Months: '3 months',
-  lastYear: '12 months',
-};
-
 const PERIOD_DURATIONS = {
   last30Days: { days: 30 },
   last3Months: { months: 3 },

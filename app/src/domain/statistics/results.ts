@@ -9,6 +9,9 @@ const LATEST_RESULT_COUNT = 7;
 
 export type LatestResult = { matchId: string; result: MatchResult };
 
+/** A rate with the matches behind it. */
+export type MatchRate = Rate & { matchIds: string[] };
+
 /** Counts wins among the matches that have a result. */
 export function countWins(matches: CompletedMatch[]): WinCount {
   const wins = createWinCount();
@@ -21,6 +24,15 @@ export function countWins(matches: CompletedMatch[]): WinCount {
 /** Returns an overall win rate, which unlike a breakdown has a value from the first result. */
 export function computeWinRate(matches: CompletedMatch[]): Rate {
   return toRate(countWins(matches), 1);
+}
+
+/** Returns the win rate of one group in a breakdown. */
+export function computeGroupWinRate(matches: CompletedMatch[]): MatchRate {
+  return { ...toRate(countWins(matches)), matchIds: listMatchIds(matches) };
+}
+
+export function listMatchIds(matches: CompletedMatch[]): string[] {
+  return matches.map((match) => match.id);
 }
 
 export function countGamesWon(matches: CompletedMatch[]): WinCount {

@@ -2,7 +2,7 @@ import { orderBy } from 'es-toolkit';
 
 import type { CompletedMatch } from '../matches/types';
 import { SET_INDEXES } from '../scoring/score';
-import type { ShotPair } from './matchSummary';
+import type { MatchSummary, ShotPair } from './matchSummary';
 import { listSummaries } from './playerHistory';
 import { computeAccuracy } from './shotTypeStats';
 import { mergeShotPairs } from './summarizeShots';
@@ -21,7 +21,7 @@ export type ShotPatterns = {
   onPressurePoints: Rate;
   onOtherPoints: Rate;
   /** Commonest first. */
-  pairs: ShotPair[];
+  pairs: (ShotPair & { accuracy: Rate })[];
 };
 
 export function computeShotPatterns(matches: CompletedMatch[]): ShotPatterns {
@@ -37,10 +37,18 @@ export function computeShotPatterns(matches: CompletedMatch[]): ShotPatterns {
     onReturn: sumRate(summaries, (summary) => summary.returnAccuracy),
     onPressurePoints,
     onOtherPoints: toRate(subtractWinCount(computeAccuracy(matches), onPressurePoints)),
-    pairs: orderBy(
-      mergeShotPairs(summaries.flatMap((summary) => summary.shotPairs)),
-      [(pair) => pair.winnerCount + pair.errorCount, 'winnerCount'],
-      ['desc', 'desc'],
-    ).slice(0, MAX_PAIR_COUNT),
+    pairs: listCommonestPairs(summaries),
   };
+}
+
+function listCommonestPairs(summaries: MatchSummary[]): ShotPatterns['pairs'] {
+  const pairs = mergeShotPairs(summaries.flatMap((summary) => summary.shotPairs)).map((pair) => ({
+    ...pair,
+    accuracy: toRate({
+      wonCount: pair.winnerCount,
+      totalCount: pair.winnerCount + pair.errorCount,
+    }),
+  }));
+  const sortedPairs = orderBy(pairs, [(pair) => pair.accuracy.totalCount, 'winnerCount'], ['desc']);
+  return sortedPairs.slice(0, MAX_PAIR_COUNT);
 }

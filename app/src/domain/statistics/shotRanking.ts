@@ -24,6 +24,14 @@ export function rankShotTypes(shotTypes: ShotTypeStats[]): ShotRanking {
   };
 }
 
+/** Returns the worst weakness, else the least accurate type, but never a strength of 50% or more. */
+export function findWeakestShot(shotTypes: ShotTypeStats[]): ShotTypeStats | undefined {
+  const { strengths, weaknesses } = rankShotTypes(shotTypes);
+  return [...weaknesses, ...sortByAccuracy(shotTypes, 'asc')].find(
+    (stats) => !strengths.includes(stats) || hasMoreErrors(stats),
+  );
+}
+
 /** Sorts the types that have an accuracy. In either direction, the larger sample wins a tie. */
 export function sortByAccuracy(
   shotTypes: ShotTypeStats[],

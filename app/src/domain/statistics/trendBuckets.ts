@@ -3,6 +3,7 @@ import { groupBy } from 'es-toolkit';
 
 import { parseLocalDate, toLocalDate, type LocalDate } from '../calendar/localDate';
 import type { CompletedMatch } from '../matches/types';
+import { listMatchIds } from './results';
 import type { StatsScope } from './statsScope';
 
 export type TrendInterval = 'week' | 'month';
@@ -45,7 +46,7 @@ export function computeTrend<Values>(
       return {
         startDate,
         isInProgress: index === todayIndex,
-        matchIds: bucketMatches.map((match) => match.id),
+        matchIds: listMatchIds(bucketMatches),
         ...measure(bucketMatches),
       };
     });

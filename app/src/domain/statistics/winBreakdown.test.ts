@@ -5,9 +5,13 @@ import { computeWinBreakdown } from './winBreakdown';
 const LOST_SUPER_TIE_BREAK = { us: 0, them: 1, tieBreak: { us: 8, them: 10 } };
 
 const breakdown = computeWinBreakdown([
-  buildCompletedMatch({ sets: buildSets('7-6 6-2') }),
+  buildCompletedMatch({ id: 'one-tie-break', sets: buildSets('7-6 6-2') }),
   buildCompletedMatch({ sets: buildSets('4-6 7-5 6-1'), type: 'competitive' }),
-  buildCompletedMatch({ sets: [...buildSets('6-3 6-7'), LOST_SUPER_TIE_BREAK], result: 'loss' }),
+  buildCompletedMatch({
+    id: 'two-tie-breaks',
+    sets: [...buildSets('6-3 6-7'), LOST_SUPER_TIE_BREAK],
+    result: 'loss',
+  }),
   buildCompletedMatch({
     sets: buildSets('6-3 3-6'),
     unfinishedSet: { us: 6, them: 6 },
@@ -39,6 +43,10 @@ test('counts finished third sets as deciding sets', () => {
 
 test('counts 7–6 sets and super tie-breaks as tie-breaks', () => {
   expect(breakdown.tieBreaks).toMatchObject({ wonCount: 1, totalCount: 3 });
+});
+
+test('lists each match with a tie-break once', () => {
+  expect(breakdown.tieBreaks.matchIds).toEqual(['one-tie-break', 'two-tie-breaks']);
 });
 
 test('gives the number of missing cases in place of a percentage below five', () => {

@@ -2,33 +2,41 @@ import type { CompletedMatch } from '../matches/types';
 import { isSuperTieBreakSet } from '../scoring/matchSets';
 import { GAMES_TO_WIN, getLeader, isSetWonByUs, SETS_TO_WIN } from '../scoring/score';
 import type { SetScore, Team } from '../scoring/types';
-import { countWins } from './results';
+import { computeGroupWinRate, listMatchIds, type MatchRate } from './results';
 import { toRate, type Rate } from './winCount';
 
 /** The "How you win" card. */
 export type WinBreakdown = {
-  friendly: Rate;
-  competitive: Rate;
-  afterWinningFirstSet: Rate;
-  afterLosingFirstSet: Rate;
+  friendly: MatchRate;
+  competitive: MatchRate;
+  afterWinningFirstSet: MatchRate;
+  afterLosingFirstSet: MatchRate;
+  decidingSets: MatchRate;
+  tieBreaks: MatchRate;
   sets: Rate;
-  decidingSets: Rate;
-  tieBreaks: Rate;
 };
 
 export function computeWinBreakdown(matches: CompletedMatch[]): WinBreakdown {
-  const rateMatches = (isIncluded: (match: CompletedMatch) => boolean): Rate =>
-    toRate(countWins(matches.filter(isIncluded)));
-  const sets = matches.flatMap((match) => match.sets);
+  const rateMatches = (isIncluded: (match: CompletedMatch) => boolean): MatchRate =>
+    computeGroupWinRate(matches.filter(isIncluded));
   return {
     friendly: rateMatches((match) => match.type === 'friendly'),
     competitive: rateMatches((match) => match.type === 'competitive'),
     afterWinningFirstSet: rateMatches((match) => getFirstSetWinner(match) === 'us'),
     afterLosingFirstSet: rateMatches((match) => getFirstSetWinner(match) === 'them'),
-    sets: rateSets(sets),
-    decidingSets: rateSets(matches.flatMap((match) => match.sets.slice(SETS_TO_WIN))),
-    tieBreaks: rateSets(sets.filter(isDecidedByTieBreak)),
+    decidingSets: rateIncludedSets(matches, (_set, setIndex) => setIndex === SETS_TO_WIN),
+    tieBreaks: rateIncludedSets(matches, isDecidedByTieBreak),
+    sets: rateSets(matches.flatMap((match) => match.sets)),
   };
+}
+
+function rateIncludedSets(
+  matches: CompletedMatch[],
+  isIncluded: (set: SetScore, setIndex: number) => boolean,
+): MatchRate {
+  const includedMatches = matches.filter((match) => match.sets.some(isIncluded));
+  const sets = includedMatches.flatMap((match) => match.sets.filter(isIncluded));
+  return { ...rateSets(sets), matchIds: listMatchIds(includedMatches) };
 }
 
 function rateSets(sets: SetScore[]): Rate {

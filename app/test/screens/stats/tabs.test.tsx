@@ -146,6 +146,15 @@ describe('Mates', () => {
     expect(screen.getByLabelText('Stronger than you: 40%, 2 of 5 matches')).toBeOnTheScreen();
   });
 
+  test('opens the matches against stronger pairs', async () => {
+    const strongerPairMatch = buildCompletedMatch({ id: 'stronger', opponentLevels: [5, 5] });
+    await openStats([strongerPairMatch, RESULT_ONLY_MATCH], 'Mates');
+
+    await pressButton(/^Stronger than you/);
+
+    expect(screen.getAllByText('Ana & Pablo')).toHaveLength(1);
+  });
+
   test('separates the matches with a mate from those against', async () => {
     const matchWithAna = buildCompletedMatch({
       id: 'with-ana',

@@ -9,7 +9,7 @@ import { TipCard } from '../../../components/TipCard';
 import type { CompletedMatch } from '../../../domain/matches/types';
 import { computeMatchShots, type MatchShots } from '../../../domain/statistics/matchShots';
 import { formatCount, formatPercent } from '../../../format/numbers';
-import { formatOutcomes } from '../../../format/statsLabels';
+import { formatOutcomes, MISSING_ACCURACY_NOTE } from '../../../format/statsLabels';
 import { usePlayerHistory } from '../../../hooks/usePlayerHistory';
 import { MatchShotRow } from './MatchShotRow';
 
@@ -34,7 +34,7 @@ export function MatchShotsCard({ match }: { match: CompletedMatch }): ReactNode 
     <StatCard
       title="Your Shots"
       explanation="Accuracy is your winners out of your winners and errors, and the mark on each bar is your average in your other matches."
-      footnote={hasSmallSample ? 'A shot needs 5 winners or errors for an accuracy.' : undefined}
+      footnote={hasSmallSample ? MISSING_ACCURACY_NOTE : undefined}
     >
       <FigureRow
         figures={[

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Row } from '../../../components/Layout';
 import { Pill } from '../../../components/Pill';
-import { PERIOD_LABELS } from '../../../domain/statistics/period';
 import type { StatsFilter } from '../../../domain/statistics/statsScope';
 import { MATCH_TYPE_LABELS } from '../../../format/matchLabels';
+import { PERIOD_LABELS } from '../../../format/periodLabels';
 import { useMateName } from '../../../hooks/useTeamNames';
 
 /** Names the period and the filter that a detail screen was opened with. */

@@ -6,6 +6,7 @@ import { RankedBar } from '../../../components/stats/RankedBar';
 import { Touchable } from '../../../components/Touchable';
 import type { MateRow } from '../../../domain/statistics/mateStats';
 import type { StatsFilter } from '../../../domain/statistics/statsScope';
+import { countLost } from '../../../domain/statistics/winCount';
 import { formatSigned } from '../../../format/numbers';
 import { formatRateLabel } from '../../../format/statsLabels';
 import { useTabNavigation } from '../../../navigation/types';
@@ -13,7 +14,7 @@ import { GUTTER, spacing } from '../../../theme/tokens';
 
 export function MateResultRow({ row, filter }: { row: MateRow; filter: StatsFilter }): ReactNode {
   const navigation = useTabNavigation();
-  const { mate, winRate, lostCount, gameDifference } = row;
+  const { mate, winRate, gameDifference } = row;
   const gamesText = `games ${formatSigned(gameDifference)}`;
 
   return (
@@ -26,7 +27,7 @@ export function MateResultRow({ row, filter }: { row: MateRow; filter: StatsFilt
         <Column fill>
           <RankedBar
             label={mate.name}
-            detail={`${winRate.wonCount}–${lostCount} · ${gamesText}`}
+            detail={`${winRate.wonCount}–${countLost(winRate)} · ${gamesText}`}
             ratio={winRate.ratio}
           />
         </Column>

@@ -4,7 +4,6 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { createOptions } from '../../../components/option';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { RateBar } from '../../../components/stats/RateFigures';
 import { StatCard, StatRows } from '../../../components/stats/StatCard';
 import { computeMateStats, type MateRow } from '../../../domain/statistics/mateStats';
 import { MIN_SAMPLE_SIZE } from '../../../domain/statistics/winCount';
@@ -13,6 +12,7 @@ import { useTabNavigation } from '../../../navigation/types';
 import type { ScopeProps } from '../useStatsScope';
 import { MATE_GROUP_LABELS, MATE_GROUPS, type MateGroup } from './mateGroups';
 import { MateResultRow } from './MateResultRow';
+import { OpponentLevelCard } from './OpponentLevelCard';
 
 const MAX_ROW_COUNT = 6;
 const GROUP_OPTIONS = createOptions(MATE_GROUPS, MATE_GROUP_LABELS);
@@ -33,21 +33,12 @@ const GROUP_TEXTS = {
 export function MatesTab({ scope }: ScopeProps): ReactNode {
   const [group, setGroup] = useState<MateGroup>('partners');
   const stats = useMemo(() => computeMateStats(scope), [scope]);
-  const { stronger, similar, weaker } = stats.byOpponentLevel;
 
   return (
     <>
       <SegmentedControl label="Mates" options={GROUP_OPTIONS} value={group} onChange={setGroup} />
       <MateGroupCard scope={scope} group={group} rows={stats[group]} />
-      <StatCard
-        title="By Opponent Level"
-        explanation="Your win rate against pairs whose average level was above, within 0.5 of, or below your own going into the match."
-        footnote="Counts matches where both opponents have a level. Set levels under Mates in your profile."
-      >
-        <RateBar label="Stronger than you" rate={stronger} unit="match" />
-        <RateBar label="Around your level" rate={similar} unit="match" />
-        <RateBar label="Weaker than you" rate={weaker} unit="match" />
-      </StatCard>
+      <OpponentLevelCard rates={stats.byOpponentLevel} />
     </>
   );
 }

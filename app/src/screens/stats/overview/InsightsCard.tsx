@@ -4,6 +4,7 @@ import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { StatCard, StatRows } from '../../../components/stats/StatCard';
 import type { Insight } from '../../../domain/statistics/insights';
+import { describeInsight } from '../../../format/insightLabels';
 import { useTabNavigation } from '../../../navigation/types';
 import type { ScopeProps } from '../useStatsScope';
 import type { TileTab } from './StatTiles';
@@ -20,7 +21,7 @@ export function InsightsCard({ scope, insights, onOpenTab }: InsightsCardProps):
       case 'weakestShot':
         return navigation.navigate('ShotDetail', { shotType: insight.shotType, filter });
       case 'partner':
-        return navigation.navigate('MateDetail', { mateId: insight.mateId, filter });
+        return navigation.navigate('MateDetail', { mateId: insight.mate.id, filter });
       case 'laterSetPoints':
         return onOpenTab('points');
       case 'laterSetAccuracy':
@@ -35,15 +36,18 @@ export function InsightsCard({ scope, insights, onOpenTab }: InsightsCardProps):
       explanation="Differences in your own numbers that are too large to be luck, worked out on your phone."
     >
       <StatRows>
-        {insights.map((insight) => (
-          <ListRow
-            key={insight.title}
-            leading={<InsightIcon insight={insight} />}
-            title={insight.title}
-            subtitle={insight.text}
-            onPress={() => openSubject(insight)}
-          />
-        ))}
+        {insights.map((insight) => {
+          const { title, text } = describeInsight(insight);
+          return (
+            <ListRow
+              key={title}
+              leading={<InsightIcon insight={insight} />}
+              title={title}
+              subtitle={text}
+              onPress={() => openSubject(insight)}
+            />
+          );
+        })}
         {insights.length === 0 && (
           <ListRow
             icon="bulb-outline"
@@ -58,6 +62,6 @@ export function InsightsCard({ scope, insights, onOpenTab }: InsightsCardProps):
 
 function InsightIcon({ insight }: { insight: Insight }): ReactNode {
   if (insight.kind === 'weakestShot') return <IconCircle name="bulb-outline" />;
-  if (insight.isPositive) return <IconCircle name="trending-up" />;
+  if (insight.zScore > 0) return <IconCircle name="trending-up" />;
   return <IconCircle name="trending-down" color="danger" />;
 }

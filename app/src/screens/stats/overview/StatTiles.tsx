@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { InfoButton } from '../../../components/InfoButton';
 import { Column, Row } from '../../../components/Layout';
 import { ChangeArrow } from '../../../components/stats/ChangeText';
 import type { SkillLevel } from '../../../domain/skill/skillLevel';
@@ -20,6 +21,12 @@ import {
 import { useTabNavigation } from '../../../navigation/types';
 import { GUTTER, spacing } from '../../../theme/tokens';
 import type { ScopeProps } from '../useStatsScope';
+
+const EXPLANATION = [
+  'Accuracy is your winners out of the winners and errors that you tagged.',
+  'Points won is your pair’s share of the points in the matches that you scored live.',
+  'Skill level runs from 1.0 to 7.0 and follows your latest matches, whatever the period or filter.',
+].join('\n\n');
 
 export type TileTab = 'shots' | 'points';
 
@@ -42,7 +49,7 @@ export function StatTiles({ scope, stats, onOpenTab }: StatTilesProps): ReactNod
   }
 
   return (
-    <Column gap={6}>
+    <Column>
       <Row align="stretch">
         <Tile
           label="Accuracy"
@@ -60,11 +67,14 @@ export function StatTiles({ scope, stats, onOpenTab }: StatTilesProps): ReactNod
           onPress={() => navigation.navigate('SkillEstimate')}
         />
       </Row>
-      {isPartlyScored && (
-        <AppText variant="footnote" color="secondaryText" align="center">
-          Points come from the {formatCases(scoredMatchCount, 'match')} scored live.
+      <Row style={styles.footer}>
+        <AppText variant="footnote" color="secondaryText" style={styles.footnote}>
+          {isPartlyScored
+            ? `Points come from the ${formatCases(scoredMatchCount, 'match')} scored live.`
+            : 'Tap a figure to see what is behind it.'}
         </AppText>
-      )}
+        <InfoButton title="These Figures" explanation={EXPLANATION} style={styles.infoButton} />
+      </Row>
     </Column>
   );
 }
@@ -111,4 +121,7 @@ function Tile({ label, value, caption, direction, onPress }: TileProps): ReactNo
 
 const styles = StyleSheet.create({
   tile: { flex: 1, gap: 2, padding: GUTTER, paddingRight: spacing.xs },
+  footer: { paddingLeft: GUTTER, paddingRight: spacing.xs, marginBottom: -spacing.xs },
+  footnote: { flex: 1 },
+  infoButton: { marginVertical: -GUTTER },
 });

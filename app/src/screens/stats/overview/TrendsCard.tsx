@@ -68,6 +68,6 @@ export function TrendsCard({
 }
 
 const styles = StyleSheet.create({
-  chips: { marginHorizontal: -spacing.md, marginVertical: -spacing.xs },
+  chips: { flexGrow: 0, marginHorizontal: -spacing.md, marginVertical: -spacing.xs },
   chipContent: { paddingHorizontal: spacing.md },
 });

@@ -8,6 +8,7 @@ import { ChangeText } from '../../../components/stats/ChangeText';
 import { HeadlineCard } from '../../../components/stats/HeadlineCard';
 import { LatestResults } from '../../../components/stats/LatestResults';
 import type { OverviewStats } from '../../../domain/statistics/overviewStats';
+import { listMatchIds } from '../../../domain/statistics/results';
 import { describeChange, formatWonAndLost } from '../../../format/statsLabels';
 import { useTabNavigation } from '../../../navigation/types';
 import { GUTTER, spacing } from '../../../theme/tokens';
@@ -19,8 +20,10 @@ export function WinRateCard({ scope, stats }: ScopeProps & { stats: OverviewStat
   const hasStreak = stats.currentWinStreak > 0;
 
   function openMatches(): void {
-    const matchIds = scope.matches.map((match) => match.id);
-    navigation.navigate('StatsMatches', { title: 'Matches', matchIds });
+    navigation.navigate('StatsMatches', {
+      title: 'Matches',
+      matchIds: listMatchIds(scope.matches),
+    });
   }
 
   // Negative margins let the link's touch target overlap the card's padding.

@@ -5,10 +5,9 @@ import { Legend, type LegendEntry } from '../../../components/charts/Legend';
 import { StatCard, StatRows } from '../../../components/stats/StatCard';
 import type { ShotType } from '../../../domain/scoring/types';
 import type { ShotTypeStats } from '../../../domain/statistics/shotTypeStats';
-import { MIN_SAMPLE_SIZE } from '../../../domain/statistics/winCount';
+import { MISSING_ACCURACY_NOTE } from '../../../format/statsLabels';
 import { OutcomeRow } from './OutcomeRow';
 
-const MISSING_ACCURACY_NOTE = `Accuracy needs ${MIN_SAMPLE_SIZE} winners or errors with a shot.`;
 const LEGEND: LegendEntry[] = [
   { label: 'Errors', color: 'danger', swatch: 'bar' },
   { label: 'Winners', color: 'accent', swatch: 'bar' },

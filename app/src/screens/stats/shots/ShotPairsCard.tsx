@@ -3,20 +3,19 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../../components/AppText';
 import { MetricBar } from '../../../components/MetricBar';
 import { StatCard } from '../../../components/stats/StatCard';
-import type { ShotPair } from '../../../domain/statistics/matchSummary';
-import { MIN_SAMPLE_SIZE, toRate } from '../../../domain/statistics/winCount';
+import type { ShotPatterns } from '../../../domain/statistics/shotPatterns';
+import { MIN_SAMPLE_SIZE } from '../../../domain/statistics/winCount';
 import { formatPercent } from '../../../format/numbers';
 import { SHOT_TYPE_LABELS } from '../../../format/shotLabels';
 import { formatOutcomes } from '../../../format/statsLabels';
 
 const MISSING_ACCURACY_NOTE = `Accuracy needs ${MIN_SAMPLE_SIZE} points with a combination.`;
 
-export function ShotPairsCard({ pairs }: { pairs: ShotPair[] }): ReactNode {
+export function ShotPairsCard({ pairs }: Pick<ShotPatterns, 'pairs'>): ReactNode {
   const rows = pairs.map((pair) => ({
     label: `${SHOT_TYPE_LABELS[pair.setupType]}, then ${pair.finishType}`,
     caption: formatOutcomes(pair),
-    ratio: toRate({ wonCount: pair.winnerCount, totalCount: pair.winnerCount + pair.errorCount })
-      .ratio,
+    ratio: pair.accuracy.ratio,
   }));
 
   return (

@@ -5,6 +5,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { TipCard } from '../../../components/TipCard';
 import type { SkillReport } from '../../../domain/skill/skillReport';
+import { MIN_SAMPLE_SIZE } from '../../../domain/statistics/winCount';
 import { formatMissingShots, formatTipTitle } from '../../../format/skillLabels';
 
 export function SkillTips({ report }: { report: SkillReport }): ReactNode {
@@ -21,7 +22,7 @@ export function SkillTips({ report }: { report: SkillReport }): ReactNode {
         <TipCard
           icon="pricetag-outline"
           title={`Tag ${formatMissingShots(report.missingShotCount)}`}
-          message="Tips name your two weakest shots, and each needs 5 winners or errors. Tag your shots while you score a match."
+          message={`Tips name your two weakest shots, and each needs ${MIN_SAMPLE_SIZE} winners or errors. Tag your shots while you score a match.`}
         />
       )}
     </>
