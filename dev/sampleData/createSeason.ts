@@ -5,7 +5,8 @@ import { createProgressRecords } from './progressRecords';
 import { SAMPLE_PLAYER } from './sampleMates';
 
 const MATCHES_PER_YEAR = 150;
-const DEFAULT_SEED = 1;
+/** Gives a year with 56% wins, a rising level and an insight about the bandeja. */
+const DEFAULT_SEED = 218;
 
 export type Season = Partial<RecordLists> &
   Pick<RecordLists, 'profile' | 'mate' | 'match' | 'matchLog'>;
