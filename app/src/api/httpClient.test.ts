@@ -62,10 +62,12 @@ test("treats a Wi-Fi portal's page as an unreachable server", async () => {
   ).rejects.toMatchObject({ code: 'unreachable' });
 });
 
-test('gives each call a timeout of 10 seconds', async () => {
-  const adapter = jest.fn(async (config) => ({ status: 204, data: '', headers: {}, config }));
+test('aborts each call after 10 seconds', async () => {
+  const createSignal = jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(AbortSignal.abort());
+  const { services } = await startBookingServer({ hasSampleData: false });
 
-  await buildApi({ apiConnection: { baseUrl: '', adapter } }).signOut();
-
-  expect(adapter.mock.calls[0][0].timeout).toBe(10_000);
+  await expect(buildApi(services).searchClubs({ lat: 40.42, lon: -3.7 })).rejects.toMatchObject({
+    code: 'unreachable',
+  });
+  expect(createSignal).toHaveBeenCalledWith(10_000);
 });

@@ -21,17 +21,16 @@ export function createHttpClient(
   tokenStore: Pick<TokenStore, 'getToken'>,
   onUnauthenticated: () => Promise<void>,
 ): HttpClient {
-  const client = axios.create({
-    baseURL: baseUrl,
-    adapter,
-    timeout: REQUEST_TIMEOUT_MS,
-    validateStatus: () => true,
-  });
+  const client = axios.create({ baseURL: baseUrl, adapter, validateStatus: () => true });
 
   const sendPublic: SendRequest = async (schema, request) => {
-    const response = await client.request<unknown>(request).catch((error: unknown) => {
-      throw new ApiError('unreachable', `Request to ${request.url} failed: ${String(error)}`);
-    });
+    // On iOS, axios's `timeout` limits only the idle time, so a slow response would outlast it.
+    const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+    const response = await client
+      .request<unknown>({ ...request, signal })
+      .catch((error: unknown) => {
+        throw new ApiError('unreachable', `Request to ${request.url} failed: ${String(error)}`);
+      });
 
     if (response.status < 400) {
       const body = schema.safeParse(response.data);
