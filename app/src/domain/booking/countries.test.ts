@@ -3,3 +3,12 @@ import { searchCountries } from './countries';
 test.each(['Spain', ' SPAIN ', 'España', 'espana'])('finds Spain for "%s"', (searchText) => {
   expect(searchCountries(searchText)).toMatchObject([{ code: 'ES' }]);
 });
+
+test.each([
+  ['UK', 'GB'],
+  ['usa', 'US'],
+  ['es', 'ES'],
+  ['Holland', 'NL'],
+])('lists first for "%s" the country %s', (searchText, expectedCode) => {
+  expect(searchCountries(searchText)[0].code).toBe(expectedCode);
+});

@@ -1,12 +1,16 @@
 import { getCountryDataList } from 'countries-list';
-import { sortBy } from 'es-toolkit';
+import { sortBy, union } from 'es-toolkit';
 
 import { normalizeSearchText } from '../normalizeText';
 
-type Country = { code: string; name: string; nativeName: string };
+type Country = { code: string; name: string; searchNames: string[] };
 
 const COUNTRIES: Country[] = sortBy(
-  getCountryDataList().map(({ iso2, name, native }) => ({ code: iso2, name, nativeName: native })),
+  getCountryDataList().map(({ iso2, name, native, alias = [] }) => ({
+    code: iso2,
+    name,
+    searchNames: [iso2, name, native, ...alias].map(normalizeSearchText),
+  })),
   [({ name }) => normalizeSearchText(name)],
 );
 
@@ -14,10 +18,16 @@ export function findCountryName(countryCode: string): string | undefined {
   return COUNTRIES.find(({ code }) => code === countryCode)?.name;
 }
 
-/** Matches the code, the English name or the native name, ignoring case and accents. */
+/**
+ * Matches the code and the English, native and informal names, ignoring case and accents. Exact
+ * matches come first.
+ */
 export function searchCountries(searchText: string): Country[] {
   const normalizedText = normalizeSearchText(searchText);
-  return COUNTRIES.filter(({ code, name, nativeName }) =>
-    [code, name, nativeName].some((text) => normalizeSearchText(text).includes(normalizedText)),
+  return union(
+    COUNTRIES.filter(({ searchNames }) => searchNames.includes(normalizedText)),
+    COUNTRIES.filter(({ searchNames }) =>
+      searchNames.some((name) => name.includes(normalizedText)),
+    ),
   );
 }
