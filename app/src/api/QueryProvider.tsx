@@ -25,7 +25,6 @@ function createQueryClient(): QueryClient {
     defaultOptions: {
       // Offline calls fail at once instead of pausing, and a retry would outlast the timeout.
       queries: { networkMode: 'always', retry: false, refetchOnReconnect: true },
-      mutations: { networkMode: 'always' },
     },
   });
   return queryClient;

@@ -17,6 +17,7 @@ test.each([
 
 test.each([
   [4, 2, '4 indoor · 2 outdoor courts'],
+  [2, 1, '2 indoor · 1 outdoor court'],
   [0, 1, '1 outdoor court'],
   [0, 0, 'No courts yet'],
 ])(

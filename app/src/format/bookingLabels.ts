@@ -24,13 +24,13 @@ export function formatCourtCounts({
   indoorCourtCount,
   outdoorCourtCount,
 }: Pick<Club, 'indoorCourtCount' | 'outdoorCourtCount'>): string {
-  const courtCount = indoorCourtCount + outdoorCourtCount;
-  if (courtCount === 0) return 'No courts yet';
+  if (indoorCourtCount + outdoorCourtCount === 0) return 'No courts yet';
   const counts = [
     indoorCourtCount > 0 && `${indoorCourtCount} indoor`,
     outdoorCourtCount > 0 && `${outdoorCourtCount} outdoor`,
   ];
-  return `${counts.filter(Boolean).join(' · ')} ${courtCount === 1 ? 'court' : 'courts'}`;
+  const lastCount = outdoorCourtCount || indoorCourtCount;
+  return `${counts.filter(Boolean).join(' · ')} ${lastCount === 1 ? 'court' : 'courts'}`;
 }
 
 /** `1.2 km` below 10 units, else whole units such as `314 mi`. */

@@ -5,6 +5,8 @@ import { useAccount } from '../stores/account';
 import { saveBookings } from '../stores/bookings';
 import { useStores } from '../stores/StoresContext';
 import { useApi } from './useApi';
+import { useIsOnline } from './useIsOnline';
+import { RETRY_INTERVAL_MS } from './useRecoveringQuery';
 
 export const BOOKINGS_QUERY_KEY = ['bookings'];
 
@@ -26,7 +28,15 @@ export function useBookingsQueryOptions(): UseQueryOptions<Booking[]> {
   };
 }
 
-/** Refreshes the stored bookings at start-up, on sign-in, on foreground and on reconnection. */
+/**
+ * Refreshes the stored bookings at start-up, on sign-in, on foreground and on reconnection. A failed
+ * refresh is repeated while the phone is online, since it may hide a booking whose response was lost.
+ */
 export function useBookingSync(): void {
-  useQuery(useBookingsQueryOptions());
+  const isOnline = useIsOnline();
+
+  useQuery({
+    ...useBookingsQueryOptions(),
+    refetchInterval: ({ state }) => isOnline && state.error !== null && RETRY_INTERVAL_MS,
+  });
 }

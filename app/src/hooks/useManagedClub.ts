@@ -5,7 +5,7 @@ import { useAccount } from '../stores/account';
 import { useApi } from './useApi';
 import { useRecoveringQuery, type RecoveringQuery } from './useRecoveringQuery';
 
-export type ClubSchedule = ClubDay & { slots: Slot[] };
+export type DaySchedule = ClubDay & { slots: Slot[] };
 
 export function useManagedClubQueryKey(): unknown[] {
   const account = useAccount();
@@ -24,7 +24,7 @@ export function useManagedClub(): RecoveringQuery<ManagedClub> {
 }
 
 /** One day's bookings and slots. `date` defaults to the club's current date. */
-export function useClubSchedule(clubId: string, date?: LocalDate): RecoveringQuery<ClubSchedule> {
+export function useDaySchedule(clubId: string, date?: LocalDate): RecoveringQuery<DaySchedule> {
   const api = useApi();
 
   return useRecoveringQuery({

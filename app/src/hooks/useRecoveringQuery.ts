@@ -4,7 +4,7 @@ import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { ApiError, hasErrorCode } from '../api/apiError';
 import { useIsOnline } from './useIsOnline';
 
-const RETRY_INTERVAL_MS = 15_000;
+export const RETRY_INTERVAL_MS = 15_000;
 const UNREACHABLE_ERROR = new ApiError('unreachable', 'The server has not responded');
 
 export type RecoveringQuery<Data> = {

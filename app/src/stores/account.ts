@@ -1,8 +1,10 @@
 import type { Account, VerifyResponse } from '@tanteo/contract';
-import { noop } from 'es-toolkit';
+import { asyncNoop, noop } from 'es-toolkit';
 
 import { ApiError } from '../api/apiError';
-import type { TokenStore } from '../services/types';
+import { createApi } from '../api/createApi';
+import { createHttpClient } from '../api/httpClient';
+import type { AppServices, TokenStore } from '../services/types';
 import { SINGLETON_ID } from '../storage/collections';
 import type { Stores } from './loadStores';
 import { useRecord } from './StoresContext';
@@ -40,4 +42,17 @@ export async function clearAccount(stores: Stores, tokenStore: TokenStore): Prom
   stores.accountCache.remove(SINGLETON_ID);
   // A token that cannot be deleted is unused without the account record, and sign-in replaces it.
   await tokenStore.clearToken().catch(noop);
+}
+
+/** Also revokes the session on the server, without waiting for it, so that it works offline. */
+export async function signOut(
+  stores: Stores,
+  { apiConnection, tokenStore }: Pick<AppServices, 'apiConnection' | 'tokenStore'>,
+): Promise<void> {
+  const token = await tokenStore.getToken().catch(() => null);
+  await clearAccount(stores, tokenStore);
+  if (token === null) return;
+
+  const httpClient = createHttpClient(apiConnection, { getToken: async () => token }, asyncNoop);
+  createApi(httpClient).signOut().catch(noop);
 }

@@ -49,7 +49,7 @@ async function exportEraseAndImport(storage) {
     storage,
     files: { deleteCopies: jest.fn() },
     notifier: createFakeNotifier(),
-    tokenStore: { clearToken: asyncNoop },
+    tokenStore: { getToken: async () => null, clearToken: asyncNoop },
   });
   expect(storage.values.size).toBe(0);
   await importFile(await openStores(storage), buildPickedFile(json));

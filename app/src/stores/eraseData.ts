@@ -2,7 +2,7 @@ import { without } from 'es-toolkit';
 
 import type { AppServices } from '../services/types';
 import { getRecordKey, SINGLETON_ID } from '../storage/collections';
-import { clearAccount } from './account';
+import { signOut } from './account';
 import type { Stores } from './loadStores';
 
 const PROFILE_KEY = getRecordKey('profile', SINGLETON_ID);
@@ -13,14 +13,10 @@ const PROFILE_KEY = getRecordKey('profile', SINGLETON_ID);
  */
 export async function eraseData(
   stores: Stores,
-  {
-    files,
-    notifier,
-    storage,
-    tokenStore,
-  }: Pick<AppServices, 'files' | 'notifier' | 'storage' | 'tokenStore'>,
+  services: Pick<AppServices, 'apiConnection' | 'files' | 'notifier' | 'storage' | 'tokenStore'>,
 ): Promise<void> {
-  await clearAccount(stores, tokenStore);
+  const { files, notifier, storage } = services;
+  await signOut(stores, services);
   if (!(await stores.recordStorage.flush())) {
     throw new Error('A pending write failed, and would restore its record after the erase');
   }

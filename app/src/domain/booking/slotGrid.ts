@@ -17,10 +17,8 @@ export function resolveGridDate(grid: SlotGrid, chosenDate: LocalDate | undefine
 }
 
 /** The free and taken slots of `date`. */
-export function listOfferedSlots(grid: SlotGrid, date: LocalDate): Slot[] {
-  return grid.slots.filter(
-    ({ localDate, status }) => localDate === date && status !== 'unavailable',
-  );
+export function listOfferedSlots(slots: Slot[], date: LocalDate): Slot[] {
+  return slots.filter(({ localDate, status }) => localDate === date && status !== 'unavailable');
 }
 
 /** Whether the phone's clock and the club's agree at the start of the slot. */

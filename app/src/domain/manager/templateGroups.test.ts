@@ -1,5 +1,6 @@
 import { buildCourts, buildTemplateGroup } from '../../../test/builders/clubSetup';
 import {
+  applyGroup,
   createDefaultGroup,
   expandGroup,
   findOverlappingTemplates,
@@ -55,4 +56,10 @@ test('starts new hours on the courts that have none', () => {
   const templates = expandGroup(buildTemplateGroup({ courtIds: ['Court 1'] }));
 
   expect(createDefaultGroup(templates, COURTS).courtIds).toEqual(['Court 2']);
+});
+
+test('does not repeat the templates of a group that is already saved', () => {
+  const group = buildTemplateGroup({ courtIds: ['Court 1'], weekdays: [1, 2] });
+
+  expect(applyGroup(expandGroup(group), group, [])).toHaveLength(2);
 });

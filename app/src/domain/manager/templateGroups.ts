@@ -4,7 +4,7 @@ import {
   type Court,
   type SlotTemplate,
 } from '@tanteo/contract';
-import { differenceBy, isEqual, sortBy } from 'es-toolkit';
+import { differenceBy, isEqual, sortBy, unionBy } from 'es-toolkit';
 import { z } from 'zod';
 import { WEEKDAYS } from '../calendar/localDate';
 
@@ -68,6 +68,16 @@ export function excludeTemplates(
   excludedTemplates: SlotTemplate[],
 ): SlotTemplate[] {
   return differenceBy(templates, excludedTemplates, getTemplateKey);
+}
+
+/** Idempotent, so that a save whose response was lost can be repeated. */
+export function applyGroup(
+  templates: SlotTemplate[],
+  group: TemplateGroup,
+  replacedTemplates: SlotTemplate[],
+): SlotTemplate[] {
+  const keptTemplates = excludeTemplates(templates, replacedTemplates);
+  return unionBy(keptTemplates, expandGroup(group), getTemplateKey);
 }
 
 export function findOverlappingTemplates(

@@ -2,17 +2,24 @@ import { useState, type ReactNode } from 'react';
 
 import { findSlotBooking } from '../../domain/booking/bookingLists';
 import type { TabScreenProps } from '../../navigation/types';
-import { useBookings } from '../../stores/bookings';
+import { useBooking, useBookings } from '../../stores/bookings';
+import { BookingResult } from './bookings/BookingResult';
 import { BookingReview } from './bookings/BookingReview';
-import { BookingSuccess } from './bookings/BookingSuccess';
 
 export function BookingConfirmScreen({ route }: TabScreenProps<'BookingConfirm'>): ReactNode {
   const slot = route.params;
-  // Read from the cache, not from the response, so that a booking whose response was lost shows too.
-  const booking = findSlotBooking(useBookings(), slot);
-  // The slot was offered as free, so a booking that is already cached may have been cancelled.
-  const [staleBookingId, setStaleBookingId] = useState(booking?.id);
+  const [bookingId, setBookingId] = useState<string>();
+  const booking = useBooking(bookingId);
 
-  if (booking && booking.id !== staleBookingId) return <BookingSuccess booking={booking} />;
-  return <BookingReview slot={slot} onBooked={() => setStaleBookingId(undefined)} />;
+  // A booking whose response was lost appears in the cache. One that was there from the start may
+  // have been cancelled, since its slot was offered as free.
+  const cachedId = findSlotBooking(useBookings(), slot)?.id;
+  const [initialCachedId] = useState(cachedId);
+  if (!booking && cachedId && cachedId !== initialCachedId) setBookingId(cachedId);
+
+  return booking ? (
+    <BookingResult booking={booking} />
+  ) : (
+    <BookingReview slot={slot} onBooked={setBookingId} />
+  );
 }

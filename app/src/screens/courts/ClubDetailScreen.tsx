@@ -14,7 +14,7 @@ import type { TabScreenProps } from '../../navigation/types';
 import { useClubCache } from '../../stores/clubs';
 import { ClubSummary } from './club/ClubSummary';
 import { DaySlots } from './club/DaySlots';
-import { FacilityList } from './club/FacilityList';
+import { FacilityTiles } from './club/FacilityTiles';
 
 export function ClubDetailScreen({ route }: TabScreenProps<'ClubDetail'>): ReactNode {
   const { clubId } = route.params;
@@ -57,7 +57,7 @@ export function ClubDetailScreen({ route }: TabScreenProps<'ClubDetail'>): React
             subtitle={formatCourtCounts(club)}
             distanceKm={savedClub?.distanceKm}
           />
-          <FacilityList facilities={club.facilities} />
+          <FacilityTiles facilities={club.facilities} />
         </Card>
       )}
       {renderSchedule()}

@@ -2,29 +2,22 @@ import { screen } from '@testing-library/react-native';
 
 import { returnToForeground } from '../../appState';
 import { buildPlannedMatch } from '../../builders/matches';
+import { buildReminder } from '../../builders/reminders';
 import { refuseConnections } from '../../courts';
 import { readStoredRecords } from '../../renderApp';
 import { enterText, pressButton } from '../../userActions';
 import { FRIDAY_SLOT_START, PLAYER_EMAIL, startClub } from '../manager/managedClub';
+import { renderSettings } from '../profile/settingsActions';
 import { delayResponses, renderAccount, UNREACHABLE_MESSAGE } from './accountActions';
 
 /** Renders Account for a player with one upcoming booking, its match and its reminder. */
 async function renderBookedPlayer() {
   const { server, player, fridaySlot } = await startClub();
   const { id: bookingId } = await player.api.createBooking(fridaySlot);
-  const reminder = {
-    id: 'reminder',
-    kind: 'match',
-    fireAt: FRIDAY_SLOT_START,
-    repeat: 'none',
-    leadMin: 60,
-    bookingId,
-    matchId: null,
-  };
   const records = {
     ...player.records,
     match: [buildPlannedMatch({ bookingId })],
-    reminder: [reminder],
+    reminder: [buildReminder({ fireAt: FRIDAY_SLOT_START, bookingId })],
   };
   return { server, player, services: await renderAccount({ ...player, records }) };
 }
@@ -39,6 +32,15 @@ describe('signing out', () => {
     const { player } = await renderBookedPlayer();
 
     await pressButton('Sign Out');
+
+    await expect(player.api.getAccount()).rejects.toMatchObject({ code: 'unauthenticated' });
+  });
+
+  test('through Erase All Data ends the session on the server', async () => {
+    const { player } = await startClub();
+    await renderSettings({ ...player.services, records: player.records });
+
+    await pressButton(/^Erase All Data/);
 
     await expect(player.api.getAccount()).rejects.toMatchObject({ code: 'unauthenticated' });
   });

@@ -17,18 +17,17 @@ export async function requestCode(email: string) {
   await pressButton('Send Code');
 }
 
-/** Holds back the responses from `url`, which the server has already produced, until released. */
+/** Holds back the responses and failures of requests to `url` until they are released. */
 export function delayResponses({ apiConnection }, url: string) {
-  const pendingResolvers = [];
+  let resolveRelease;
+  const release = new Promise((resolve) => (resolveRelease = resolve));
 
-  async function adapter(config) {
-    const response = await apiConnection.adapter(config);
-    if (config.url === url) await new Promise((resolve) => pendingResolvers.push(resolve));
-    return response;
+  function adapter(config) {
+    return apiConnection.adapter(config).finally(() => config.url === url && release);
   }
 
   async function releaseResponses() {
-    pendingResolvers.forEach((resolve) => resolve());
+    resolveRelease();
     await flushUpdates();
   }
 

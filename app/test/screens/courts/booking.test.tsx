@@ -2,6 +2,7 @@ import { TEST_LOGINS } from '@tanteo/dev-server';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays, subMinutes } from 'date-fns';
 
+import { returnToForeground } from '../../appState';
 import {
   chooseFirstSlot,
   CLUB_NAME,
@@ -26,6 +27,13 @@ describe('Club Detail', () => {
     await renderClubDetail();
 
     expect(await screen.findByLabelText('Friday 8 January')).toBeChecked();
+  });
+
+  test('says which facilities the club has', async () => {
+    await renderClubDetail('Azotea Retiro Pádel');
+
+    expect(screen.getByLabelText('Lighting: yes')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Showers: no')).toBeOnTheScreen();
   });
 
   test('says so when a day has no slots left', async () => {
@@ -159,6 +167,27 @@ describe('Booking Confirm', () => {
     expect(readStoredRecords(services, 'reminder')).toMatchObject([
       { bookingId, fireAt: FIRST_SLOT_START },
     ]);
+  });
+
+  test("marks the slot as the player's own in the grid", async () => {
+    await renderBookingConfirm();
+    await pressButton('Confirm Booking');
+
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Court 1, 09:00, yours')).toBeDisabled();
+  });
+
+  test('shows the reason when the club cancels the booking that it just made', async () => {
+    const { server, player } = await renderBookingConfirm();
+    await pressButton('Confirm Booking');
+    const [booking] = (await player.api.listBookings()).bookings;
+    const manager = await server.signIn(TEST_LOGINS.manager);
+    await manager.api.cancelClubBooking(booking.id, { reason: 'Rain' });
+
+    await returnToForeground();
+
+    expect(await screen.findByText('Cancelled by the club: Rain')).toBeOnTheScreen();
   });
 
   test('leads to My Bookings on Done', async () => {

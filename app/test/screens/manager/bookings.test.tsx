@@ -4,14 +4,15 @@ import { screen } from '@testing-library/react-native';
 import { returnToForeground } from '../../appState';
 import { refuseConnections } from '../../courts';
 import { enterText, flushUpdates, pressButton, pressByRole } from '../../userActions';
-import { renderAccount, requestCode } from '../account/accountActions';
+import { delayResponses, renderAccount, requestCode } from '../account/accountActions';
 import { PLAYER_EMAIL, renderConsole, startClub } from './managedClub';
 
 const REFETCH_INTERVAL_MS = 60_000;
 
-async function renderFriday(manager) {
-  await renderConsole(manager, 'Bookings');
+async function renderFriday(manager, serviceOverrides = {}) {
+  const services = await renderConsole(manager, 'Bookings', serviceOverrides);
   await pressByRole('radio', 'Friday 8 January');
+  return services;
 }
 
 async function renderBookedFriday() {
@@ -80,6 +81,49 @@ describe('cancelling', () => {
     await pressButton('Cancel Booking');
 
     expect(screen.getByText('Give the player a reason')).toBeOnTheScreen();
+  });
+});
+
+describe('a sheet that is closed during its request', () => {
+  async function closeSheetDuringCancellation({ isRefused }) {
+    const { server, manager, player, fridaySlot } = await startClub();
+    const { id } = await player.api.createBooking(fridaySlot);
+    const { apiConnection, releaseResponses } = delayResponses(
+      manager.services,
+      `/club/bookings/${id}/cancel`,
+    );
+    const { dialogs } = await renderFriday(manager, { apiConnection });
+    await pressButton('Cancel Court 1, 18:00–19:30');
+    await pressButton('Rain');
+    if (isRefused) server.beforeAppRequest.mockRejectedValueOnce(new Error('Connection refused'));
+    await pressButton('Cancel Booking');
+    await pressButton('Close');
+    return { dialogs, releaseResponses };
+  }
+
+  test('reports success in a toast', async () => {
+    const { releaseResponses } = await closeSheetDuringCancellation({ isRefused: false });
+
+    await releaseResponses();
+
+    expect(screen.getByText('Booking cancelled.')).toBeOnTheScreen();
+  });
+
+  test('reports a failure in a dialog', async () => {
+    const { dialogs, releaseResponses } = await closeSheetDuringCancellation({ isRefused: true });
+    dialogs.confirm.mockResolvedValue(false);
+
+    await releaseResponses();
+
+    expect(dialogs.confirm.mock.lastCall).toMatchObject([{ title: 'Booking Not Cancelled' }]);
+  });
+
+  test("sends the same values again on the dialog's Try Again", async () => {
+    const { releaseResponses } = await closeSheetDuringCancellation({ isRefused: true });
+
+    await releaseResponses();
+
+    expect(await screen.findByText('Cancelled by the club: Rain')).toBeOnTheScreen();
   });
 });
 
@@ -165,6 +209,6 @@ describe('the console', () => {
 
     await pressButton(/^Club Manager Console/);
 
-    expect(screen.getByText('Your Club Did Not Load')).toBeOnTheScreen();
+    expect(screen.getByText('Club Not Loaded')).toBeOnTheScreen();
   });
 });

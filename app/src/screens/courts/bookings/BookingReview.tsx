@@ -1,8 +1,10 @@
 import { CANCELLATION_LIMIT_HOURS, isCancellableByPlayer } from '@tanteo/contract';
 import { endOfMinute } from 'date-fns';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
+import { CourtDiagram } from '../../../components/booking/CourtDiagram';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -23,6 +25,7 @@ export function BookingReview({ slot, onBooked }: ConfirmFooterProps): ReactNode
       header={<ScreenHeader title="Your Booking" />}
       footer={<ConfirmFooter slot={slot} onBooked={onBooked} />}
     >
+      <CourtDiagram isIndoor={slot.indoor} style={styles.diagram} />
       <Card>
         <SlotSummary slot={slot} isHighlighted />
       </Card>
@@ -50,3 +53,8 @@ export function BookingReview({ slot, onBooked }: ConfirmFooterProps): ReactNode
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // It takes only the height that the terms leave free.
+  diagram: { flexGrow: 1, maxHeight: 180 },
+});

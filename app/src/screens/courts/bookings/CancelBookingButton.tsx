@@ -8,7 +8,8 @@ import { Column } from '../../../components/Layout';
 import { useShowToast } from '../../../components/Toast';
 import { formatBookedCourt } from '../../../format/bookingLabels';
 import { formatLongDay } from '../../../format/dates';
-import { useBookingMutation } from '../../../hooks/useBookingMutation';
+import { useBookingActions } from '../../../hooks/useBookingActions';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme/tokens';
 
@@ -17,14 +18,13 @@ export function CancelBookingButton({ booking }: { booking: Booking }): ReactNod
   const { clock, dialogs } = useServices();
   const showToast = useShowToast();
   const [isTooLate, setIsTooLate] = useState(false);
-  const { submitRequest, error } = useBookingMutation(booking.clubId, (api) =>
-    api.cancelBooking(booking.id),
-  );
+  const { cancelBooking } = useBookingActions();
+  const { submitRequest, error } = useSubmission('Booking Not Cancelled');
   const failureMessage = isTooLate
     ? ERROR_MESSAGES.cancellation_too_late
     : error && getErrorMessage(error);
 
-  async function cancelBooking(): Promise<void> {
+  async function handleCancel(): Promise<void> {
     const isCancellable = isCancellableByPlayer(booking.start, clock.getNow());
     setIsTooLate(!isCancellable);
     if (!isCancellable) return;
@@ -36,13 +36,18 @@ export function CancelBookingButton({ booking }: { booking: Booking }): ReactNod
       cancelLabel: 'Keep Booking',
       isDestructive: true,
     });
-    if (isConfirmed && (await submitRequest())) showToast({ message: 'Booking cancelled.' });
+    if (!isConfirmed) return;
+
+    await submitRequest(async () => {
+      await cancelBooking(booking);
+      showToast({ message: 'Booking cancelled.' });
+    });
   }
 
   return (
     <Column style={{ marginTop: spacing.xs }}>
       {failureMessage !== null && <Banner tone="danger" message={failureMessage} />}
-      <Button variant="danger" label="Cancel Booking" onPress={cancelBooking} />
+      <Button variant="danger" label="Cancel Booking" onPress={handleCancel} />
     </Column>
   );
 }

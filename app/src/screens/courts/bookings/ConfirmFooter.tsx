@@ -5,13 +5,14 @@ import { getErrorMessage } from '../../../api/errorMessages';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import type { CourtSlot } from '../../../domain/booking/types';
-import { useBookingMutation } from '../../../hooks/useBookingMutation';
+import { useBookingActions } from '../../../hooks/useBookingActions';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { useTabNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import { useAccount } from '../../../stores/account';
 
-export type ConfirmFooterProps = { slot: CourtSlot; onBooked: () => void };
+export type ConfirmFooterProps = { slot: CourtSlot; onBooked: (bookingId: string) => void };
 
 /** The next step towards booking `slot`, below the reason why the last attempt failed. */
 export function ConfirmFooter({ slot, onBooked }: ConfirmFooterProps): ReactNode {
@@ -19,9 +20,9 @@ export function ConfirmFooter({ slot, onBooked }: ConfirmFooterProps): ReactNode
   const { haptics } = useServices();
   const account = useAccount();
   const isOnline = useIsOnline();
-  const { submitRequest, error, clearError } = useBookingMutation(slot.clubId, (api) =>
-    api.createBooking({ courtId: slot.courtId, start: slot.start }),
-  );
+  const { createBooking } = useBookingActions();
+  const { submitRequest, error, clearError } = useSubmission('Booking Not Confirmed');
+  const isUnconfirmed = hasErrorCode(error, 'booking_unconfirmed');
   const errorAction = hasErrorCode(error, 'booking_limit_reached')
     ? { label: 'My Bookings', onPress: () => openScreen('MyBookings') }
     : undefined;
@@ -32,10 +33,23 @@ export function ConfirmFooter({ slot, onBooked }: ConfirmFooterProps): ReactNode
     navigation.navigate(screenName);
   }
 
-  async function confirmBooking(): Promise<void> {
-    if (!(await submitRequest())) return;
-    haptics.playSuccess();
-    onBooked();
+  function confirmBooking(): Promise<void> {
+    return submitRequest(
+      () => createBooking(slot),
+      ({ id }) => {
+        haptics.playSuccess();
+        onBooked(id);
+      },
+    );
+  }
+
+  function renderBanner(): ReactNode {
+    if (isUnconfirmed)
+      return <Banner icon="help-circle-outline" message={getErrorMessage(error)} />;
+    if (!isOnline) {
+      return <Banner icon="cloud-offline-outline" message="You are offline. Reconnect to book." />;
+    }
+    return error && <Banner tone="danger" message={getErrorMessage(error)} action={errorAction} />;
   }
 
   function renderButton(): ReactNode {
@@ -43,7 +57,11 @@ export function ConfirmFooter({ slot, onBooked }: ConfirmFooterProps): ReactNode
       return <Button label="Choose Another Slot" onPress={navigation.goBack} />;
     }
     return account ? (
-      <Button label="Confirm Booking" isDisabled={!isOnline} onPress={confirmBooking} />
+      <Button
+        label={isUnconfirmed ? 'Try Again' : 'Confirm Booking'}
+        isDisabled={!isOnline}
+        onPress={confirmBooking}
+      />
     ) : (
       <Button label="Sign In to Book" isDisabled={!isOnline} onPress={() => openScreen('SignIn')} />
     );
@@ -51,12 +69,7 @@ export function ConfirmFooter({ slot, onBooked }: ConfirmFooterProps): ReactNode
 
   return (
     <>
-      {!isOnline && (
-        <Banner icon="cloud-offline-outline" message="You are offline. Reconnect to book." />
-      )}
-      {isOnline && error && (
-        <Banner tone="danger" message={getErrorMessage(error)} action={errorAction} />
-      )}
+      {renderBanner()}
       {renderButton()}
     </>
   );

@@ -8,10 +8,12 @@ import { isInPhoneTimeZone, listOfferedSlots } from '../../../domain/booking/slo
 import type { LocalDate } from '../../../domain/calendar/localDate';
 import type { ClubSchedule } from '../../../hooks/useClubSchedule';
 import { useTabNavigation } from '../../../navigation/types';
+import { useBookings } from '../../../stores/bookings';
 
 export function DaySlots({ club, grid, date }: ClubSchedule & { date: LocalDate }): ReactNode {
   const navigation = useTabNavigation();
-  const slots = listOfferedSlots(grid, date);
+  const bookings = useBookings();
+  const slots = listOfferedSlots(grid.slots, date);
 
   function openConfirmation(court: Court, { status, ...slot }: Slot): void {
     navigation.navigate('BookingConfirm', {
@@ -53,6 +55,7 @@ export function DaySlots({ club, grid, date }: ClubSchedule & { date: LocalDate 
           key={court.id}
           court={court}
           slots={slots}
+          ownBookings={bookings}
           onSelectSlot={(slot) => openConfirmation(court, slot)}
         />
       ))}

@@ -14,7 +14,7 @@ import type { Colors } from '../../../theme/colors';
 import { useThemedStyles } from '../../../theme/ThemeContext';
 import { GUTTER, MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
 import { ClubSummary } from '../club/ClubSummary';
-import { FacilityList } from '../club/FacilityList';
+import { FacilityList } from './FacilityList';
 
 type ClubCardProps = {
   club: NearbyClub;
@@ -45,7 +45,7 @@ export const ClubCard = memo(function ClubCard({
           subtitle={`${club.city} · ${formatCourtCounts(club)}`}
           distanceKm={club.distanceKm}
         />
-        <FacilityList facilities={club.facilities} isCompact />
+        <FacilityList facilities={club.facilities} />
       </Touchable>
       <Row justify="space-between">
         <Touchable

@@ -16,6 +16,8 @@ import { useSubmission } from '../../../hooks/useSubmission';
 import { useTabNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import type { ConfirmOptions } from '../../../services/types';
+import { signOut } from '../../../stores/account';
+import { useStores } from '../../../stores/StoresContext';
 import { PrivacyTip } from './PrivacyTip';
 import { TransferClubSheet } from './TransferClubSheet';
 
@@ -32,16 +34,17 @@ const DELETE_CONFIRMATION: ConfirmOptions = {
 export function AccountDetails({ account }: { account: Account }): ReactNode {
   const { email, role, club } = account;
   const navigation = useTabNavigation();
-  const { dialogs } = useServices();
+  const stores = useStores();
+  const services = useServices();
   const showToast = useShowToast();
-  const { signOut, deleteAccount } = useAccountActions(account);
-  const { error, submitRequest } = useSubmission();
+  const { deleteAccount } = useAccountActions(account);
+  const { error, submitRequest } = useSubmission('Account Not Deleted');
   const [transfer, setTransfer] = useState<{ isForDeletion: boolean } | null>(null);
 
   async function handleDelete(): Promise<void> {
     if (club) {
       setTransfer({ isForDeletion: true });
-    } else if (await dialogs.confirm(DELETE_CONFIRMATION)) {
+    } else if (await services.dialogs.confirm(DELETE_CONFIRMATION)) {
       await submitRequest(async () => {
         await deleteAccount();
         showToast({ message: 'Your account was deleted.' });
@@ -81,7 +84,12 @@ export function AccountDetails({ account }: { account: Account }): ReactNode {
         )}
       </RowGroup>
       <PrivacyTip />
-      <Button variant="neutral" icon="log-out-outline" label="Sign Out" onPress={signOut} />
+      <Button
+        variant="neutral"
+        icon="log-out-outline"
+        label="Sign Out"
+        onPress={() => signOut(stores, services)}
+      />
       <SubmitButton variant="danger" label="Delete Account" error={error} onPress={handleDelete} />
       {club && transfer && (
         <TransferClubSheet

@@ -8,9 +8,8 @@ import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { Sheet } from '../../../components/Sheet';
-import { useShowToast } from '../../../components/Toast';
 import { useAccountActions } from '../../../hooks/useAccountActions';
-import { useSubmission } from '../../../hooks/useSubmission';
+import { useEditorSubmission } from '../../../hooks/useEditorSubmission';
 import { useGuardedClose } from '../../../hooks/useUnsavedChanges';
 import { useServices } from '../../../services/ServicesContext';
 import { EmailField } from './EmailField';
@@ -30,9 +29,8 @@ export function TransferClubSheet({
   onClose,
 }: TransferClubSheetProps): ReactNode {
   const { dialogs } = useServices();
-  const showToast = useShowToast();
   const { transferClub } = useAccountActions(account);
-  const { error, submitRequest } = useSubmission();
+  const { error, submitAndClose } = useEditorSubmission('Club Not Handed Over', onClose);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(
       transferRequestSchema.refine(({ email }) => email !== account.email, {
@@ -53,12 +51,11 @@ export function TransferClubSheet({
     });
     if (!isConfirmed) return;
 
-    await submitRequest(async () => {
-      await transferClub(body);
-      const nextStep = isForDeletion ? ' You can now delete your account.' : '';
-      showToast({ message: `${body.email} now manages the club.${nextStep}` });
-      onClose();
-    });
+    const nextStep = isForDeletion ? ' You can now delete your account.' : '';
+    await submitAndClose(
+      () => transferClub(body),
+      `${body.email} now manages the club.${nextStep}`,
+    );
   });
 
   return (
@@ -68,15 +65,15 @@ export function TransferClubSheet({
       footer={<SubmitButton label="Hand Over" error={error} onPress={submitTransfer} />}
     >
       {isForDeletion && <Banner message={ERROR_MESSAGES.account_owns_club} />}
-      <AppText color="secondaryText">
-        The new manager takes over {clubName} with its courts, hours and bookings.
-      </AppText>
       <EmailField
         control={control}
         label="New manager's email"
         hint="They need to have signed in to Tanteo once."
         autoComplete="off"
       />
+      <AppText color="secondaryText">
+        The new manager takes over {clubName} with its courts, hours and bookings.
+      </AppText>
     </Sheet>
   );
 }

@@ -51,7 +51,7 @@ function ClubLoader({ title, children }: ManagedClubGateProps): ReactNode {
       <QueryFallback
         query={clubQuery}
         loadingLabel="Loading your club"
-        errorTitle="Your Club Did Not Load"
+        errorTitle="Club Not Loaded"
       />
     </Screen>
   );

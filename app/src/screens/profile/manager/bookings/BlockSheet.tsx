@@ -7,19 +7,25 @@ import { SubmitButton } from '../../../../components/form/SubmitButton';
 import { FormTextField } from '../../../../components/form/TextField';
 import { Sheet } from '../../../../components/Sheet';
 import { formatLongDay } from '../../../../format/dates';
+import { useEditorSubmission } from '../../../../hooks/useEditorSubmission';
 import { useManagedClubActions } from '../../../../hooks/useManagedClubActions';
 import { useGuardedClose } from '../../../../hooks/useUnsavedChanges';
-import { useEditorSubmission } from '../useEditorSubmission';
 import { SlotRow } from './SlotRow';
 import { SuggestionChips } from './SuggestionChips';
 
 const SUGGESTED_NOTES = ['Phone booking', 'Lesson', 'Repairs'];
 
-export type CourtSlot = Slot & { courtName: string };
+export type SlotWithCourtName = Slot & { courtName: string };
 
-export function BlockSheet({ slot, onClose }: { slot: CourtSlot; onClose: () => void }): ReactNode {
+export function BlockSheet({
+  slot,
+  onClose,
+}: {
+  slot: SlotWithCourtName;
+  onClose: () => void;
+}): ReactNode {
   const { createBlock } = useManagedClubActions();
-  const { error, submitAndClose } = useEditorSubmission(onClose);
+  const { error, submitAndClose } = useEditorSubmission('Slot Not Blocked', onClose);
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(blockRequestSchema.required()),
     defaultValues: { courtId: slot.courtId, start: slot.start, note: '' },

@@ -9,7 +9,7 @@ import { VirtualList } from '../../../../components/ScrollArea';
 import { SegmentedControl } from '../../../../components/SegmentedControl';
 import { addLocalDays, type LocalDate } from '../../../../domain/calendar/localDate';
 import { listDayBookings } from '../../../../domain/manager/dayBookings';
-import { useClubSchedule } from '../../../../hooks/useManagedClub';
+import { useDaySchedule } from '../../../../hooks/useManagedClub';
 import { usePressGuard } from '../../../../hooks/usePressGuard';
 import { GUTTER } from '../../../../theme/tokens';
 import type { ConsoleTab } from '../consoleTabs';
@@ -43,8 +43,8 @@ export function BookingsTab({ club, onOpenTab }: BookingsTabProps): ReactNode {
   const [view, setView] = useState<DayView>('bookings');
   const [openBooking, setOpenBooking] = useState<ClubBooking | null>(null);
   // The club's current day gives the strip its range, also while another day loads or fails.
-  const currentDay = useClubSchedule(club.id).data;
-  const scheduleQuery = useClubSchedule(club.id, chosenDate);
+  const currentDay = useDaySchedule(club.id).data;
+  const scheduleQuery = useDaySchedule(club.id, chosenDate);
   const schedule = scheduleQuery.data;
   usePolling(scheduleQuery.refetch, SCHEDULE_REFETCH_INTERVAL_MS);
   const refresh = usePressGuard(scheduleQuery.refetch);
@@ -78,11 +78,11 @@ export function BookingsTab({ club, onOpenTab }: BookingsTabProps): ReactNode {
         <QueryFallback
           query={scheduleQuery}
           loadingLabel="Loading bookings"
-          errorTitle="Bookings Did Not Load"
+          errorTitle="Bookings Not Loaded"
         />
       );
     }
-    if (showsFreeSlots) return <FreeSlots courts={club.courts} slots={schedule.slots} />;
+    if (showsFreeSlots) return <FreeSlots courts={club.courts} schedule={schedule} />;
     return (
       <EmptyState
         icon="calendar-outline"

@@ -7,9 +7,9 @@ import { SubmitButton } from '../../../../components/form/SubmitButton';
 import { FormTextField } from '../../../../components/form/TextField';
 import { Sheet } from '../../../../components/Sheet';
 import { formatBookingHolder } from '../../../../format/managerLabels';
+import { useEditorSubmission } from '../../../../hooks/useEditorSubmission';
 import { useManagedClubActions } from '../../../../hooks/useManagedClubActions';
 import { useGuardedClose } from '../../../../hooks/useUnsavedChanges';
-import { useEditorSubmission } from '../useEditorSubmission';
 import { SlotRow } from './SlotRow';
 import { SuggestionChips } from './SuggestionChips';
 
@@ -19,7 +19,7 @@ type CancelBookingSheetProps = { booking: ClubBooking; onClose: () => void };
 
 export function CancelBookingSheet({ booking, onClose }: CancelBookingSheetProps): ReactNode {
   const { cancelBooking } = useManagedClubActions();
-  const { error, submitAndClose } = useEditorSubmission(onClose);
+  const { error, submitAndClose } = useEditorSubmission('Booking Not Cancelled', onClose);
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(clubCancellationRequestSchema),
     defaultValues: { reason: '' },

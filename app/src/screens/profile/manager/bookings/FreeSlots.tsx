@@ -1,13 +1,17 @@
-import type { Court, Slot } from '@tanteo/contract';
+import type { Court } from '@tanteo/contract';
 import { useState, type ReactNode } from 'react';
 
 import { CourtSlotsCard } from '../../../../components/booking/CourtSlotsCard';
 import { EmptyState } from '../../../../components/EmptyState';
-import { BlockSheet, type CourtSlot } from './BlockSheet';
+import { listOfferedSlots } from '../../../../domain/booking/slotGrid';
+import type { DaySchedule } from '../../../../hooks/useManagedClub';
+import { BlockSheet, type SlotWithCourtName } from './BlockSheet';
 
-export function FreeSlots({ courts, slots }: { courts: Court[]; slots: Slot[] }): ReactNode {
-  const [chosenSlot, setChosenSlot] = useState<CourtSlot | null>(null);
-  const offeredSlots = slots.filter(({ status }) => status !== 'unavailable');
+type FreeSlotsProps = { courts: Court[]; schedule: DaySchedule };
+
+export function FreeSlots({ courts, schedule }: FreeSlotsProps): ReactNode {
+  const [chosenSlot, setChosenSlot] = useState<SlotWithCourtName | null>(null);
+  const slots = listOfferedSlots(schedule.slots, schedule.date);
 
   return (
     <>
@@ -16,7 +20,7 @@ export function FreeSlots({ courts, slots }: { courts: Court[]; slots: Slot[] })
           <CourtSlotsCard
             key={court.id}
             court={court}
-            slots={offeredSlots}
+            slots={slots}
             onSelectSlot={(slot) => setChosenSlot({ ...slot, courtName: court.name })}
           />
         ))

@@ -8,7 +8,7 @@ import { Column, Row } from '../../../../components/Layout';
 import { Ring } from '../../../../components/Ring';
 import { computeOccupancy } from '../../../../domain/manager/occupancy';
 import { formatPercent, formatQuantity } from '../../../../format/numbers';
-import type { ClubSchedule } from '../../../../hooks/useManagedClub';
+import type { DaySchedule } from '../../../../hooks/useManagedClub';
 import type { ColorName } from '../../../../theme/colors';
 import { GUTTER, spacing } from '../../../../theme/tokens';
 import { Timeline, type TimelineSegment } from '../Timeline';
@@ -19,7 +19,7 @@ function createSegment(times: SlotTimes, color: ColorName): TimelineSegment {
   return { ...getOpeningRange({ open: times.localStartTime, close: times.localEndTime }), color };
 }
 
-function listCourtSegments({ slots, bookings }: ClubSchedule, court: Court): TimelineSegment[] {
+function listCourtSegments({ slots, bookings }: DaySchedule, court: Court): TimelineSegment[] {
   return [
     ...slots
       .filter(({ courtId }) => courtId === court.id)
@@ -30,7 +30,7 @@ function listCourtSegments({ slots, bookings }: ClubSchedule, court: Court): Tim
   ];
 }
 
-type OccupancyCardProps = { courts: Court[]; schedule: ClubSchedule };
+type OccupancyCardProps = { courts: Court[]; schedule: DaySchedule };
 
 export function OccupancyCard({ courts, schedule }: OccupancyCardProps): ReactNode {
   const occupancy = computeOccupancy(schedule.slots, schedule.bookings);

@@ -5,15 +5,15 @@ import { AppText } from '../../../../components/AppText';
 import { SubmitButton } from '../../../../components/form/SubmitButton';
 import { Sheet } from '../../../../components/Sheet';
 import { formatBookingHolder } from '../../../../format/managerLabels';
+import { useEditorSubmission } from '../../../../hooks/useEditorSubmission';
 import { useManagedClubActions } from '../../../../hooks/useManagedClubActions';
-import { useEditorSubmission } from '../useEditorSubmission';
 import { SlotRow } from './SlotRow';
 
 type UnblockSheetProps = { booking: ClubBooking; onClose: () => void };
 
 export function UnblockSheet({ booking, onClose }: UnblockSheetProps): ReactNode {
   const { deleteBlock } = useManagedClubActions();
-  const { error, submitAndClose } = useEditorSubmission(onClose);
+  const { error, submitAndClose } = useEditorSubmission('Slot Not Unblocked', onClose);
 
   return (
     <Sheet

@@ -25,7 +25,7 @@ type ClubProfileEditor = {
 export function useClubProfileForm(club: Club): ClubProfileEditor {
   const showToast = useShowToast();
   const { updateProfile } = useManagedClubActions();
-  const { error: saveError, submitRequest } = useSubmission();
+  const { error: saveError, submitRequest } = useSubmission('Club Profile Not Saved');
   const form = useForm({
     resolver: zodResolver(clubProfileFormSchema),
     values: toClubProfileFormValues(club),

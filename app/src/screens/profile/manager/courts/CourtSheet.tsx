@@ -10,10 +10,10 @@ import { FormTextField } from '../../../../components/form/TextField';
 import { Sheet } from '../../../../components/Sheet';
 import { createCourtSchema, excludeCourt, upsertCourt } from '../../../../domain/manager/courts';
 import { formatCourtType } from '../../../../format/bookingLabels';
+import { useEditorSubmission } from '../../../../hooks/useEditorSubmission';
 import { useManagedClubActions } from '../../../../hooks/useManagedClubActions';
 import { useGuardedClose } from '../../../../hooks/useUnsavedChanges';
 import { useServices } from '../../../../services/ServicesContext';
-import { useEditorSubmission } from '../useEditorSubmission';
 
 const TYPE_OPTIONS = [true, false].map((value) => ({ value, label: formatCourtType(value) }));
 
@@ -27,7 +27,7 @@ type CourtSheetProps = {
 export function CourtSheet({ court, courts, onClose }: CourtSheetProps): ReactNode {
   const { dialogs } = useServices();
   const { updateCourts } = useManagedClubActions();
-  const { error, submitAndClose } = useEditorSubmission(onClose);
+  const { error, submitAndClose } = useEditorSubmission('Courts Not Changed', onClose);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createCourtSchema(courts)),
     defaultValues: court,

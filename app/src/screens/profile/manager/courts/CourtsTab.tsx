@@ -1,6 +1,8 @@
 import type { Court, ManagedClub } from '@tanteo/contract';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { CourtDiagram } from '../../../../components/booking/CourtDiagram';
 import { Card } from '../../../../components/Card';
 import { EmptyState } from '../../../../components/EmptyState';
 import { FigureRow } from '../../../../components/FigureRow';
@@ -11,7 +13,6 @@ import { formatCourtType } from '../../../../format/bookingLabels';
 import { formatWeeklySlots } from '../../../../format/managerLabels';
 import { formatCount } from '../../../../format/numbers';
 import { MissingHoursTip } from '../MissingHoursTip';
-import { CourtDiagram } from './CourtDiagram';
 import { CourtSheet } from './CourtSheet';
 
 export function CourtsTab({ club }: { club: ManagedClub }): ReactNode {
@@ -46,7 +47,7 @@ function CourtList({ club, onSelect }: CourtListProps): ReactNode {
     return (
       <ListRow
         key={court.id}
-        leading={<CourtDiagram color={court.indoor ? 'opponent' : 'accent'} />}
+        leading={<CourtDiagram isIndoor={court.indoor} style={styles.diagram} />}
         title={court.name}
         subtitle={`${formatCourtType(court.indoor)} · ${formatWeeklySlots(slotCount)}`}
         onPress={() => onSelect(court)}
@@ -70,3 +71,7 @@ function CourtList({ club, onSelect }: CourtListProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  diagram: { width: 58, height: 34 },
+});

@@ -9,6 +9,7 @@ import { SubmitButton } from '../../../../components/form/SubmitButton';
 import { Screen } from '../../../../components/Screen';
 import { ScreenHeader } from '../../../../components/ScreenHeader';
 import {
+  applyGroup,
   createDefaultGroup,
   excludeTemplates,
   expandGroup,
@@ -18,6 +19,7 @@ import {
   type TemplateGroup,
 } from '../../../../domain/manager/templateGroups';
 import { formatTemplateGroup } from '../../../../format/managerLabels';
+import { useEditorSubmission } from '../../../../hooks/useEditorSubmission';
 import { useManagedClubActions } from '../../../../hooks/useManagedClubActions';
 import { useTimeFormat } from '../../../../hooks/useTimeFormat';
 import { useLeaveGuard } from '../../../../hooks/useUnsavedChanges';
@@ -25,7 +27,6 @@ import { useTabNavigation, type TabScreenProps } from '../../../../navigation/ty
 import { useServices } from '../../../../services/ServicesContext';
 import type { ConfirmOptions } from '../../../../services/types';
 import { ManagedClubGate } from '../ManagedClubGate';
-import { useEditorSubmission } from '../useEditorSubmission';
 import { SlotPreviewCard } from './SlotPreviewCard';
 import { TemplateFields } from './TemplateFields';
 
@@ -71,7 +72,7 @@ function TemplateEditor({
   });
   const draft = useWatch({ control, compute: (values: TemplateGroup) => values });
   const { allowLeaving } = useLeaveGuard(formState.isDirty);
-  const { error, submitAndClose } = useEditorSubmission(() => {
+  const { error, submitAndClose } = useEditorSubmission('Hours Not Changed', () => {
     allowLeaving();
     navigation.goBack();
   });
@@ -87,21 +88,21 @@ function TemplateEditor({
     .map(({ title, subtitle }) => `${title} · ${subtitle}`)
     .join('\n');
 
-  function replaceTemplates(removed: SlotTemplate[], added: SlotTemplate[]): Promise<unknown> {
-    return updateTemplates((templates) => [...excludeTemplates(templates, removed), ...added]);
-  }
-
   const saveGroup = handleSubmit(async (group) => {
     if (hasOverlap && !(await dialogs.confirm(createReplaceConfirmation(overlapText)))) return;
+    const replacedTemplates = [...editedTemplates, ...overlappingTemplates];
     await submitAndClose(
-      () => replaceTemplates([...editedTemplates, ...overlappingTemplates], expandGroup(group)),
+      () => updateTemplates((templates) => applyGroup(templates, group, replacedTemplates)),
       'Hours saved.',
     );
   });
 
   async function removeGroup(): Promise<void> {
     if (!(await dialogs.confirm(REMOVE_CONFIRMATION))) return;
-    await submitAndClose(() => replaceTemplates(editedTemplates, []), 'Hours removed.');
+    await submitAndClose(
+      () => updateTemplates((templates) => excludeTemplates(templates, editedTemplates)),
+      'Hours removed.',
+    );
   }
 
   return (

@@ -1,5 +1,5 @@
-import { useShowToast } from '../../../components/Toast';
-import { useSubmission } from '../../../hooks/useSubmission';
+import { useShowToast } from '../components/Toast';
+import { useSubmission } from './useSubmission';
 
 type EditorSubmission = {
   error: Error | null;
@@ -7,16 +7,16 @@ type EditorSubmission = {
 };
 
 /** An editor closes with a toast when its request succeeds, and stays open with `error` when not. */
-export function useEditorSubmission(onClose: () => void): EditorSubmission {
+export function useEditorSubmission(failureTitle: string, onClose: () => void): EditorSubmission {
   const showToast = useShowToast();
-  const { error, submitRequest } = useSubmission();
+  const { error, submitRequest } = useSubmission(failureTitle);
 
   return {
     error,
     submitAndClose: (sendRequest, successMessage) =>
-      submitRequest(sendRequest, () => {
-        onClose();
+      submitRequest(async () => {
+        await sendRequest();
         showToast({ message: successMessage });
-      }),
+      }, onClose),
   };
 }

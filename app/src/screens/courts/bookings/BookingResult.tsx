@@ -10,13 +10,16 @@ import { Column } from '../../../components/Layout';
 import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useCurrentMinute } from '../../../hooks/useClock';
 import { useTabNavigation } from '../../../navigation/types';
 import { GUTTER, spacing } from '../../../theme/tokens';
+import { BookingCard } from './BookingCard';
 import { BookingLinks } from './BookingLinks';
 import { SlotSummary } from './SlotSummary';
 
-export function BookingSuccess({ booking }: { booking: Booking }): ReactNode {
+export function BookingResult({ booking }: { booking: Booking }): ReactNode {
   const navigation = useTabNavigation();
+  const now = useCurrentMinute();
 
   function openMyBookings(): void {
     navigation.popToTop();
@@ -30,6 +33,14 @@ export function BookingSuccess({ booking }: { booking: Booking }): ReactNode {
     </ScreenHeader>
   );
 
+  // The screen can stay open in its tab until after a cancellation.
+  if (booking.status === 'cancelled') {
+    return (
+      <Screen header={header}>
+        <BookingCard booking={booking} now={now} />
+      </Screen>
+    );
+  }
   return (
     <Screen header={header}>
       <Column align="center" gap={spacing.xs} style={styles.status}>
