@@ -1,13 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getVisibleText, openApp, openTab, pressButton, test } from '../support/app';
-import { bookCourt, chooseSlotNextWeek, openClub, signInToBook } from '../support/booking';
+import { stallRequests } from '../support/api';
+import { getVisibleText, openApp, openTab, pressButton, pressByRole, test } from '../support/app';
+import { bookCourt, chooseFreeSlot, openClub, signInToBook } from '../support/booking';
 import { saveNewMatch } from '../support/matches';
 
 async function prepareBooking(page: Page, email: string) {
   await openApp(page, { scenario: 'newPlayer' });
   await openClub(page, 'Azotea Retiro Pádel');
-  await chooseSlotNextWeek(page);
+  await chooseFreeSlot(page);
   await signInToBook(page, email);
 }
 
@@ -54,4 +55,18 @@ test("a map pin scrolls the list to its club's card", async ({ page }) => {
   await pressButton(page, 'Map pin: El Globo Alto');
 
   await expect(page.getByLabel('Book El Globo Alto')).toBeInViewport();
+});
+
+test('a search that gets no response times out and shows the saved clubs', async ({ page }) => {
+  await openApp(page, { scenario: 'newPlayer' });
+  await openTab(page, 'Courts');
+  await expect(page.getByLabel('Book El Globo Alto')).toBeEnabled();
+  await stallRequests(page);
+
+  await pressButton(page, 'Filters');
+  await pressByRole(page, 'radio', 'Indoor');
+  await pressButton(page, 'Show Clubs');
+
+  await expect(getVisibleText(page, 'Offline – showing saved clubs')).toBeVisible();
+  await expect(page.getByLabel('Book El Globo Alto')).toBeDisabled();
 });

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { createClub, readLatestMail } from '../support/api';
 import { getVisibleText, openApp, pressButton, pressByRole, test, watchPage } from '../support/app';
-import { bookCourt } from '../support/booking';
+import { bookCourt, chooseBookingDay } from '../support/booking';
 import { openManagerConsole } from '../support/signIn';
 
 const CLUB_NAME = 'Pádel Las Vistillas';
@@ -21,9 +21,9 @@ async function setUpClub(page: Page) {
   await expect(getVisibleText(page, 'Indoor · 63 slots a week')).toHaveCount(2);
 }
 
-async function cancelBookingNextWeek(page: Page, reason: string) {
+async function cancelFirstBooking(page: Page, reason: string) {
   await pressByRole(page, 'tab', 'Bookings');
-  await pressButton(page, 'Next Week');
+  await chooseBookingDay(page);
   await expect(getVisibleText(page, PLAYER_EMAIL)).toBeVisible();
   await pressButton(page, 'Cancel Court 1, 09:00–10:30');
   await page.getByRole('textbox', { name: 'Reason' }).fill(reason);
@@ -42,7 +42,7 @@ test("a player sees why a new club's manager cancelled the booking", async ({ pa
   await openApp(playerPage, { scenario: 'newPlayer' });
   await bookCourt(playerPage, CLUB_NAME, PLAYER_EMAIL);
 
-  await cancelBookingNextWeek(page, 'A glass wall is cracked');
+  await cancelFirstBooking(page, 'A glass wall is cracked');
 
   await pressButton(playerPage, 'Done');
   await expect(

@@ -1,3 +1,6 @@
+import type { Page } from '@playwright/test';
+import { noop } from 'es-toolkit';
+
 import { API_PORT } from './ports';
 
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
@@ -15,4 +18,13 @@ export async function createClub(name: string, managerEmail: string) {
     body: JSON.stringify({ name, managerEmail }),
   });
   if (!response.ok) throw new Error(`POST /dev/clubs returned ${response.status}`);
+}
+
+/** Leaves the page's API requests unanswered until `page.unrouteAll()`. */
+export async function stallRequests(page: Page) {
+  await page.route(`${API_URL}/**`, noop);
+}
+
+export async function abortRequests(page: Page) {
+  await page.route(`${API_URL}/**`, (route) => route.abort());
 }

@@ -1,7 +1,11 @@
 import { expect, type Page } from '@playwright/test';
+import { addDays, format } from 'date-fns';
 
-import { getVisibleText, openTab, pressButton } from './app';
+import { getVisibleText, openTab, pressButton, pressByRole } from './app';
 import { completeSignIn } from './signIn';
+
+/** Computed once, so that every page of a test chooses the same day, also across midnight. */
+const BOOKING_DAY_LABEL = format(addDays(new Date(), 3), 'EEEE d MMMM');
 
 /** The Courts tab must be on Find Courts. */
 export async function openClub(page: Page, clubName: string) {
@@ -9,9 +13,12 @@ export async function openClub(page: Page, clubName: string) {
   await pressButton(page, `Book ${clubName}`);
 }
 
-/** Chooses the first free slot a week from today, which can be cancelled at any time of day. */
-export async function chooseSlotNextWeek(page: Page) {
-  await pressButton(page, 'Next Week');
+export async function chooseBookingDay(page: Page) {
+  await pressByRole(page, 'radio', BOOKING_DAY_LABEL);
+}
+
+export async function chooseFreeSlot(page: Page) {
+  await chooseBookingDay(page);
   await page
     .getByRole('button', { name: /, free$/ })
     .first()
@@ -31,7 +38,7 @@ export async function confirmBooking(page: Page) {
 /** Starts signed out, and ends on "Court Booked", whose Done button opens My Bookings. */
 export async function bookCourt(page: Page, clubName: string, email: string) {
   await openClub(page, clubName);
-  await chooseSlotNextWeek(page);
+  await chooseFreeSlot(page);
   await signInToBook(page, email);
   await confirmBooking(page);
 }

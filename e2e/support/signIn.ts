@@ -1,7 +1,12 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { readLatestMail } from './api';
 import { openTab, pressButton } from './app';
+
+/** An address that no other project uses, since all of them share one server. */
+export function createProjectEmail(name: string) {
+  return `${name}.${test.info().project.name}@tanteo.test`;
+}
 
 /** Completes the open Sign In screen, which submits as soon as the code has six digits. */
 export async function completeSignIn(page: Page, email: string) {
