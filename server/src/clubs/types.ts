@@ -33,9 +33,7 @@ export type CourtClub = { clubId: string; timeZone: string };
 export type CourtRepository = {
   /** In display order. */
   listByClub(clubId: string): Promise<Court[]>;
-  /** Waits for transactions that hold `lockForBooking` on any of the club's courts. */
-  lockByClub(clubId: string): Promise<Court[]>;
-  /** Takes a shared lock, which keeps the court from being removed. */
+  /** Takes a shared lock on the court's club, which admits other bookings but no edit of the club. */
   lockForBooking(courtId: string): Promise<CourtClub | undefined>;
   /** Inserts or updates `courts`, whose order becomes the display order. */
   saveAll(clubId: string, courts: Court[]): Promise<void>;

@@ -39,7 +39,7 @@ export function replaceCourts(
   return storage.runTransaction(async (repositories) => {
     const { clubs, courts } = repositories;
     const club = await lockManagedClub(clubs, managerId);
-    const previousCourts = await courts.lockByClub(club.id);
+    const previousCourts = await courts.listByClub(club.id);
     const retainedCourtIds = courtInputs.flatMap(({ id }) => id ?? []);
     assertOwnCourts(retainedCourtIds, previousCourts);
 

@@ -19,7 +19,7 @@ async function assertManagesNoClub(clubs: ClubRepository, user: User): Promise<v
   }
 }
 
-/** Serializes edits of one club, and refuses a manager who has just transferred it. */
+/** Waits for the club's other edits and bookings, and refuses a manager who has transferred it. */
 export async function lockManagedClub(clubs: ClubRepository, managerId: string): Promise<Club> {
   const club = await clubs.lockByManager(managerId);
   if (!club) {

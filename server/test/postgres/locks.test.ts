@@ -2,11 +2,12 @@ import { sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 
 import { type Api, buildError } from '../support/api';
-import { addClub, setUpClub, TUESDAY_18H } from '../support/builders';
+import { addClub, CLUB_PROFILE, setUpClub, TUESDAY_18H } from '../support/builders';
 import { queryRows } from '../support/database';
 import { testDatabase } from '../support/storage';
 
 const TRANSFER = { email: 'ana@players.test' };
+const LISBON_PROFILE = { ...CLUB_PROFILE, timeZone: 'Europe/Lisbon' };
 
 function listLockWaiters() {
   return queryRows(
@@ -60,6 +61,30 @@ test('a court that is being removed cannot be booked', async () => {
   );
 
   expect(response).toMatchObject(buildError(404, 'not_found'));
+});
+
+test('a club that is being booked cannot change its time zone', async () => {
+  const { api, player, manager, courtId } = await setUpClub();
+
+  const response = await sendOverlapping(
+    api,
+    () => player.bookSlot(courtId, TUESDAY_18H),
+    () => manager.send('PUT /club', LISBON_PROFILE),
+  );
+
+  expect(response).toMatchObject(buildError(409, 'court_has_bookings'));
+});
+
+test('a booking is checked against the time zone that its club is changing to', async () => {
+  const { api, player, manager, courtId } = await setUpClub();
+
+  const response = await sendOverlapping(
+    api,
+    () => manager.send('PUT /club', LISBON_PROFILE),
+    () => player.bookSlot(courtId, TUESDAY_18H),
+  );
+
+  expect(response).toMatchObject(buildError(422, 'slot_not_offered'));
 });
 
 test('an account that is being deleted cannot book', async () => {

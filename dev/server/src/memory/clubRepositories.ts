@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Club, type Court, FACILITY_NAMES } from '@tanteo/contract';
+import { type Club, FACILITY_NAMES } from '@tanteo/contract';
 import { getDistanceKm } from '@tanteo/server/clubs/distance';
 import {
   type ClubRepository,
@@ -49,14 +49,11 @@ export function createClubRepository({ clubs }: Tables): ClubRepository {
 }
 
 export function createCourtRepository({ clubs, courts }: Tables): CourtRepository {
-  async function listByClub(clubId: string): Promise<Court[]> {
-    const rows = [...courts.values()].filter((court) => court.clubId === clubId && !court.archived);
-    return sortBy(rows, ['sortIndex']);
-  }
-
   return {
-    listByClub,
-    lockByClub: listByClub,
+    async listByClub(clubId) {
+      const rows = [...courts.values()].filter((row) => row.clubId === clubId && !row.archived);
+      return sortBy(rows, ['sortIndex']);
+    },
     async lockForBooking(courtId) {
       const court = courts.get(courtId);
       return court && !court.archived

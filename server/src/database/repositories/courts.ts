@@ -1,32 +1,30 @@
-import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 
 import type { CourtRepository } from '../../clubs/types';
 import type { Database } from '../connection';
 import { clubs, courts } from '../schema';
 
-const courtColumns = { id: courts.id, name: courts.name, indoor: courts.indoor };
-
-function matchActiveCourts(clubId: string): SQL | undefined {
-  return and(eq(courts.clubId, clubId), not(courts.archived));
-}
-
 export function createCourtRepository(database: Database): CourtRepository {
   return {
     listByClub: (clubId) =>
       database
-        .select(courtColumns)
+        .select({ id: courts.id, name: courts.name, indoor: courts.indoor })
         .from(courts)
-        .where(matchActiveCourts(clubId))
+        .where(and(eq(courts.clubId, clubId), not(courts.archived)))
         .orderBy(courts.sortIndex),
-    lockByClub: (clubId) =>
-      database.select(courtColumns).from(courts).where(matchActiveCourts(clubId)).for('update'),
     async lockForBooking(courtId) {
+      await database
+        .select({ id: clubs.id })
+        .from(courts)
+        .innerJoin(clubs, eq(clubs.id, courts.clubId))
+        .where(eq(courts.id, courtId))
+        .for('share', { of: clubs });
+      // Only a new statement sees all changes of an edit that the lock has waited for.
       const [courtClub] = await database
         .select({ clubId: clubs.id, timeZone: clubs.timeZone })
         .from(courts)
         .innerJoin(clubs, eq(clubs.id, courts.clubId))
-        .where(and(eq(courts.id, courtId), not(courts.archived)))
-        .for('share', { of: courts });
+        .where(and(eq(courts.id, courtId), not(courts.archived)));
       return courtClub;
     },
     async saveAll(clubId, savedCourts) {
