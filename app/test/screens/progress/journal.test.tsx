@@ -44,6 +44,16 @@ describe('the list', () => {
     expect(screen.getByText('Lobs worked')).toBeOnTheScreen();
   });
 
+  test('shows an entry that is written during a search', async () => {
+    await enterText('Search entries', 'lob');
+    await pressButton('New Entry');
+    await enterText('Title', 'Held the net');
+
+    await pressButton('Save Entry');
+
+    expect(screen.getByText('Held the net')).toBeOnTheScreen();
+  });
+
   test('drops the tag filter when its last entry is deleted', async () => {
     await pressByRole('radio', 'lob');
 

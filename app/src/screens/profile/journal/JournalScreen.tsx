@@ -16,7 +16,12 @@ import { useEntryFilter } from './useEntryFilter';
 export function JournalScreen({ navigation }: TabScreenProps<'Journal'>): ReactNode {
   const entries = useRecords('journalEntry');
   const filter = useEntryFilter(entries);
-  const openNewEntry = (): void => navigation.navigate('JournalEditor');
+
+  function openNewEntry(): void {
+    navigation.navigate('JournalEditor');
+    // The filter must not hide the new entry.
+    filter.clearFilter();
+  }
 
   if (entries.length === 0) {
     return (
