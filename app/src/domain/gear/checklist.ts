@@ -3,6 +3,7 @@ import { maxBy, sortBy, unionBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Match } from '../matches/types';
+import { normalizeText } from '../normalizeText';
 import type { ChecklistItem } from './types';
 
 /** Stored records and ticks refer to these ids, so they must never change. */
@@ -50,7 +51,7 @@ export function createChecklistItemFormSchema(
   itemId: string,
 ): z.ZodType<ChecklistItemFormValues, ChecklistItemFormValues> {
   const isUnique = (label: string): boolean =>
-    items.every((item) => item.id === itemId || item.label.toLowerCase() !== label.toLowerCase());
+    items.every((item) => item.id === itemId || normalizeText(item.label) !== normalizeText(label));
   return z.object({ label: nameSchema.refine(isUnique, 'That is already on your checklist') });
 }
 

@@ -162,10 +162,10 @@ describe('editing the checklist', () => {
     expect(listChecklistLabels().slice(-2)).toEqual(['Spare overgrip', 'Cap']);
   });
 
-  test('a duplicate is refused whatever its case', async () => {
+  test('a duplicate is refused whatever its case and spaces', async () => {
     await renderEditor();
 
-    await saveLabel('Add Item', ' water ');
+    await saveLabel('Add Item', ' padel  SHOES ');
 
     expect(screen.getByText('That is already on your checklist')).toBeOnTheScreen();
   });
