@@ -19,26 +19,28 @@ import { createLoggedSession } from '../../domain/progress/sessions';
 import { createSessionEvent, XP_POINTS } from '../../domain/progress/xp';
 import { formatXpGain, XP_SOURCE_LABELS } from '../../format/progressLabels';
 import { useToday } from '../../hooks/useClock';
+import { useCloseEditor } from '../../hooks/useCloseEditor';
 import type { TabScreenProps } from '../../navigation/types';
 import { useRecords, useStores } from '../../stores/StoresContext';
 import { spacing } from '../../theme/tokens';
 import { SessionFields } from './SessionFields';
 
-export function LogSessionScreen({ navigation, route }: TabScreenProps<'LogSession'>): ReactNode {
+export function LogSessionScreen({ route }: TabScreenProps<'LogSession'>): ReactNode {
   const stores = useStores();
   const showToast = useShowToast();
   const today = useToday();
   const sessions = useRecords('session');
   const sortedSessions = useMemo(() => orderBy(sessions, ['date', 'kind'], ['desc']), [sessions]);
-  const { control, handleSubmit } = useForm<SessionFormValues>({
+  const { control, formState, handleSubmit } = useForm<SessionFormValues>({
     resolver: zodResolver(createSessionFormSchema(sessions, today)),
     defaultValues: { kind: 'training', date: route.params?.date ?? today },
   });
+  const closeEditor = useCloseEditor(formState.isDirty);
 
   function logSession({ kind, date }: SessionFormValues): void {
     stores.session.save(createLoggedSession(kind, date));
     showToast({ message: `${XP_SOURCE_LABELS[kind]} logged · ${formatXpGain(XP_POINTS[kind])}` });
-    navigation.goBack();
+    closeEditor();
   }
 
   return (

@@ -5,21 +5,19 @@ import { ProfileFields } from '../../components/player/ProfileFields';
 import { useProfileForm } from '../../components/player/useProfileForm';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useLeaveGuard } from '../../hooks/useUnsavedChanges';
-import type { TabScreenProps } from '../../navigation/types';
+import { useCloseEditor } from '../../hooks/useCloseEditor';
 import { saveProfile, useProfile } from '../../stores/profile';
 import { useStores } from '../../stores/StoresContext';
 
-export function ProfileEditorScreen({ navigation }: TabScreenProps<'ProfileEditor'>): ReactNode {
+export function ProfileEditorScreen(): ReactNode {
   const stores = useStores();
   const profile = useProfile();
   const { control, formState, handleSubmit } = useProfileForm(profile);
-  const { allowLeaving } = useLeaveGuard(formState.isDirty);
+  const closeEditor = useCloseEditor(formState.isDirty);
 
   const handleSave = handleSubmit((details) => {
     saveProfile(stores, { ...profile, ...details });
-    allowLeaving();
-    navigation.goBack();
+    closeEditor();
   });
 
   return (

@@ -122,16 +122,42 @@ describe('the editor', () => {
 
     expect(listNotifications(services)).toHaveLength(1);
   });
+});
 
-  test('offers a retry after a failure to schedule', async () => {
+describe('the editor after a failure to schedule', () => {
+  async function saveWithFailingNotifier() {
     const services = await renderReminders();
     const schedule = jest.spyOn(services.notifier, 'schedule').mockRejectedValue(new Error('Busy'));
-    await addDefaultReminder();
+    await pressButton('Add Reminder');
+    await pressByRole('radio', 'Training');
+    await pressButton('Save Reminder');
     schedule.mockRestore();
+    return services;
+  }
+
+  test('offers a retry', async () => {
+    const services = await saveWithFailingNotifier();
 
     await pressButton('Retry');
 
     expect(listNotifications(services)).toHaveLength(1);
+  });
+
+  test('closes without asking, since the reminder is saved', async () => {
+    const { dialogs } = await saveWithFailingNotifier();
+
+    await pressButton('Back');
+
+    expect(dialogs.confirm).not.toHaveBeenCalled();
+  });
+
+  test('asks before a later change is discarded', async () => {
+    const { dialogs } = await saveWithFailingNotifier();
+    await pressByRole('radio', 'Recovery');
+
+    await pressButton('Back');
+
+    expect(dialogs.confirm.mock.calls).toMatchObject([[{ title: 'Discard Changes?' }]]);
   });
 });
 

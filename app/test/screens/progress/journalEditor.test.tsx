@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildCompletedMatch } from '../../builders/matches';
 import { buildJournalEntry, buildMatchPointRecords } from '../../builders/progress';
+import { pressButtonsTogether } from '../../pressButtonsTogether';
 import { readStoredRecords, renderApp } from '../../renderApp';
-import { enterText, flushUpdates, openTab, pressButton } from '../../userActions';
+import { enterText, openTab, pressButton } from '../../userActions';
 
 async function openNewEntry(records = {}) {
   const services = await renderApp({ records });
@@ -48,11 +49,8 @@ test('stores every field of a new entry', async () => {
 test('stores one entry on a double press of Save', async () => {
   const services = await openNewEntry();
   await enterText('Title', 'Held the net');
-  const saveButton = screen.getByRole('button', { name: 'Save Entry' });
 
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
-  await flushUpdates();
+  await pressButtonsTogether('Save Entry', 'Save Entry');
 
   expect(readStoredRecords(services, 'journalEntry')).toHaveLength(1);
 });

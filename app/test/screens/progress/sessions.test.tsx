@@ -61,6 +61,15 @@ describe('Log Session', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
+  test('asks before a changed form is left', async () => {
+    const { dialogs } = await openLogSession();
+    await pickDateTime('Date', new Date('2027-01-04T12:00'));
+
+    await pressButton('Back');
+
+    expect(dialogs.confirm.mock.calls).toMatchObject([[{ title: 'Discard Changes?' }]]);
+  });
+
   test('removes a session', async () => {
     const services = await openLogSession({ session: [TRAINING_TODAY] });
 

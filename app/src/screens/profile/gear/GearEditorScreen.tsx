@@ -16,7 +16,7 @@ import { GEAR_CATEGORIES, type GearItem } from '../../../domain/gear/types';
 import { GEAR_CATEGORY_LABELS } from '../../../format/gearLabels';
 import { useToday } from '../../../hooks/useClock';
 import { useInitialValue } from '../../../hooks/useInitialValue';
-import { useLeaveGuard } from '../../../hooks/useUnsavedChanges';
+import { useCloseEditor } from '../../../hooks/useCloseEditor';
 import type { TabScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import { useRecord, useStores } from '../../../stores/StoresContext';
@@ -26,7 +26,7 @@ import { PurchaseDateField } from './PurchaseDateField';
 
 const CATEGORY_OPTIONS = createOptions(GEAR_CATEGORIES, GEAR_CATEGORY_LABELS);
 
-export function GearEditorScreen({ navigation, route }: TabScreenProps<'GearEditor'>): ReactNode {
+export function GearEditorScreen({ route }: TabScreenProps<'GearEditor'>): ReactNode {
   const stores = useStores();
   const showToast = useShowToast();
   const today = useToday();
@@ -41,13 +41,7 @@ export function GearEditorScreen({ navigation, route }: TabScreenProps<'GearEdit
     defaultValues: item ?? EMPTY_GEAR_FORM_VALUES,
     resetOptions: { keepDirtyValues: true },
   });
-  const { allowLeaving } = useLeaveGuard(formState.isDirty);
-
-  function closeEditor(): void {
-    allowLeaving();
-    // A second press can arrive while the screen slides away.
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const closeEditor = useCloseEditor(formState.isDirty);
 
   const handleSave = handleSubmit((details) => {
     stores.gearItem.save({ id: itemId, ...details });

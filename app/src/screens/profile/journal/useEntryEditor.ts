@@ -11,7 +11,7 @@ import {
   type EntryFormValues,
 } from '../../../domain/journal/entryForm';
 import { formatXpGain } from '../../../format/progressLabels';
-import { useLeaveGuard } from '../../../hooks/useUnsavedChanges';
+import { useCloseEditor } from '../../../hooks/useCloseEditor';
 import { useTabNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import type { ConfirmOptions } from '../../../services/types';
@@ -51,7 +51,7 @@ export function useEntryEditor(
     defaultValues: entry ? getFormValues(entry) : createEmptyFormValues(initialMatchId),
     resetOptions: { keepDirtyValues: true },
   });
-  const { allowLeaving } = useLeaveGuard(formState.isDirty);
+  const closeEditor = useCloseEditor(formState.isDirty);
   const hasNotes = useWatch({ control, name: 'notes', compute: (notes) => notes.trim() !== '' });
 
   // The title's error depends on the notes, and the form revalidates only the changed field.
@@ -59,23 +59,21 @@ export function useEntryEditor(
     if (formState.isSubmitted) void trigger('title');
   }, [hasNotes, formState.isSubmitted, trigger]);
 
-  function closeEditor(message: string): void {
-    showToast({ message });
-    allowLeaving();
-    navigation.goBack();
-  }
-
   function saveContent(content: EntryContent): void {
-    // A second press can arrive while the screen slides away.
+    // A second press would count as an edit, and its toast would hide the XP gain.
     if (!navigation.isFocused()) return;
     const { gainedXp } = saveJournalEntry(stores, id, content, clock.getNow());
-    closeEditor(gainedXp > 0 ? `Entry saved · ${formatXpGain(gainedXp)}` : 'Entry saved');
+    showToast({
+      message: gainedXp > 0 ? `Entry saved · ${formatXpGain(gainedXp)}` : 'Entry saved',
+    });
+    closeEditor();
   }
 
   async function deleteEntry(): Promise<void> {
     if (!(await dialogs.confirm(DELETE_CONFIRMATION))) return;
     stores.journalEntry.remove(id);
-    closeEditor('Entry deleted');
+    showToast({ message: 'Entry deleted' });
+    closeEditor();
   }
 
   return { control, saveEntry: handleSubmit(saveContent), deleteEntry };

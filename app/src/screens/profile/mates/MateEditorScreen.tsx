@@ -11,7 +11,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { createMateFormSchema, toLevelText } from '../../../domain/players/playerForms';
 import type { Mate } from '../../../domain/players/types';
 import { useInitialValue } from '../../../hooks/useInitialValue';
-import { useLeaveGuard } from '../../../hooks/useUnsavedChanges';
+import { useCloseEditor } from '../../../hooks/useCloseEditor';
 import type { TabScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import { deleteMate, saveMate } from '../../../stores/mates';
@@ -19,7 +19,7 @@ import { useRecord, useRecords, useStores } from '../../../stores/StoresContext'
 import { spacing } from '../../../theme/tokens';
 import { DeleteButton } from '../DeleteButton';
 
-export function MateEditorScreen({ navigation, route }: TabScreenProps<'MateEditor'>): ReactNode {
+export function MateEditorScreen({ route }: TabScreenProps<'MateEditor'>): ReactNode {
   const stores = useStores();
   const { createId, dialogs } = useServices();
   const params = useInitialValue(route.params);
@@ -34,12 +34,7 @@ export function MateEditorScreen({ navigation, route }: TabScreenProps<'MateEdit
       note: mate?.note ?? '',
     },
   });
-  const { allowLeaving } = useLeaveGuard(formState.isDirty);
-
-  function closeEditor(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
+  const closeEditor = useCloseEditor(formState.isDirty);
 
   const handleSave = handleSubmit((details) => {
     saveMate(stores, mateId, details);

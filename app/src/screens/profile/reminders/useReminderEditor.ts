@@ -14,8 +14,8 @@ import { exceedsActiveLimit, MAX_ACTIVE_REMINDERS } from '../../../domain/remind
 import type { ReminderLink } from '../../../domain/reminders/types';
 import { useCurrentMinute } from '../../../hooks/useClock';
 import { useEnableNotifications } from '../../../hooks/useReminderSync';
-import { useLeaveGuard } from '../../../hooks/useUnsavedChanges';
-import { useTabNavigation, type TabStackParamList } from '../../../navigation/types';
+import { useCloseEditor } from '../../../hooks/useCloseEditor';
+import type { TabStackParamList } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import { useBooking } from '../../../stores/bookings';
 import { useRecord, useStores } from '../../../stores/StoresContext';
@@ -33,7 +33,6 @@ type ReminderEditor = {
 export function useReminderEditor(
   params: TabStackParamList['ReminderEditor'] = {},
 ): ReminderEditor {
-  const navigation = useTabNavigation();
   const stores = useStores();
   const showToast = useShowToast();
   const enableNotifications = useEnableNotifications();
@@ -47,19 +46,14 @@ export function useReminderEditor(
   const link = { matchId: match?.id ?? null, bookingId };
   const savedValues = savedReminder && toReminderFormValues(savedReminder, now);
 
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, reset, setError } = useForm({
     resolver: zodResolver(reminderFormSchema),
     // Moving the match from another tab changes the reminder; untouched fields follow it.
     values: savedValues,
     defaultValues: savedValues ?? createReminderFormValues(match?.startAt ?? booking?.start, now),
     resetOptions: { keepDirtyValues: true },
   });
-  const { allowLeaving } = useLeaveGuard(formState.isDirty);
-
-  function closeEditor(): void {
-    // The player can leave while a save waits for the notifier.
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const closeEditor = useCloseEditor(formState.isDirty);
 
   async function saveValues(values: ReminderFormValues): Promise<void> {
     const reminder = { id, kind: values.kind, ...toReminderTiming(values), ...link };
@@ -68,7 +62,7 @@ export function useReminderEditor(
       return;
     }
     stores.reminder.save(reminder);
-    allowLeaving();
+    reset(values, { keepDirtyValues: false });
 
     const { permission, hasFailed } = await enableNotifications();
     // The editor stays open, since its banner reports the failure.
@@ -85,7 +79,6 @@ export function useReminderEditor(
       stores.reminder.remove(id);
       showToast({ message: 'Reminder deleted', onUndo: () => stores.reminder.save(savedReminder) });
     }
-    allowLeaving();
     closeEditor();
   }
 
