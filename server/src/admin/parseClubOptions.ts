@@ -4,15 +4,24 @@ import {
   type ClubProfile,
   clubProfileSchema,
   coordinatesTextSchema,
+  countryCodeSchema,
   emailSchema,
   timeZoneSchema,
 } from '@tanteo/contract';
 import { mapValues } from 'es-toolkit';
+import { z } from 'zod';
 
 import { NO_FACILITIES } from '../manager/ownership';
 
+const countryNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
+
+const knownCountrySchema = countryCodeSchema.pipe(
+  z.string().refine((code) => countryNames.of(code), 'Use an ISO 3166-1 code, such as ES'),
+);
+
 const optionsSchema = clubProfileSchema
-  .pick({ name: true, city: true, country: true })
+  .pick({ name: true, city: true })
+  .extend({ country: knownCountrySchema })
   .extend(coordinatesTextSchema.shape)
   .extend({ 'time-zone': timeZoneSchema, 'manager-email': emailSchema })
   .strict();

@@ -113,6 +113,8 @@ describe('the built admin command', () => {
   test.each([
     ['--city: requires a value', 'create-club --name Centro'],
     ['--name: requires a value', `${CREATE_CLUB} --name`],
+    ['--country: Use a two-letter', `${CREATE_CLUB} --country Spain`],
+    ['--country: Use an ISO 3166-1 code', `${CREATE_CLUB} --country SP`],
     ['--lat: Enter a latitude', `${CREATE_CLUB} --lat 91`],
     ['"parking"', `${CREATE_CLUB} --parking`],
     ['Unexpected argument "Rozas"', `${CREATE_CLUB} --city Las Rozas`],
