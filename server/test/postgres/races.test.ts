@@ -23,11 +23,12 @@ function buildBookingRequest({ token }: { token: string }, courtId: string, star
 
 test('of 100 players who race for a slot, exactly one gets it', async () => {
   const { api, courtId } = await setUpClub();
-  const players = await Promise.all(range(100).map((index) => api.signIn(`${index}@players.test`)));
+  const requests: RaceRequest[] = [];
+  for (const index of range(100)) {
+    requests.push(buildBookingRequest(await api.signIn(`${index}@players.test`), courtId));
+  }
 
-  const outcomes = await sendInParallel(
-    players.map((player) => buildBookingRequest(player, courtId)),
-  );
+  const outcomes = await sendInParallel(requests);
 
   expect(outcomes).toEqual({ 201: 1, slot_taken: 99 });
 });

@@ -1,4 +1,3 @@
-import { delay } from 'es-toolkit';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { type Api, buildError, startApi } from '../support/api';
@@ -12,11 +11,11 @@ async function searchWithQueryDuration(api: Api, durationMs: number) {
   onTestFinished(() => {
     vi.useRealTimers();
   });
-  vi.spyOn(api.storage.clubs, 'listNearest').mockReturnValue(delay(durationMs).then(() => []));
-
-  const response = api.send(`GET ${SEARCH_URL}`);
-  await vi.advanceTimersByTimeAsync(durationMs);
-  return response;
+  vi.spyOn(api.storage.clubs, 'listNearest').mockImplementation(async () => {
+    vi.advanceTimersByTime(durationMs);
+    return [];
+  });
+  return api.send(`GET ${SEARCH_URL}`);
 }
 
 test.each([
@@ -52,12 +51,15 @@ describe('the rate limit', () => {
   test.each([
     [undefined, 429],
     [['loopback'], 200],
-  ])('with trustProxy %j, a second forwarded address gets %i', async (trustProxy, expected) => {
-    const api = startApi({ rateLimitPerMinute: 1, trustProxy });
-    await searchVia(api, '192.0.2.1');
+  ])(
+    'with trustProxy %j, a second forwarded address gets %i',
+    async (trustProxy, expectedStatus) => {
+      const api = startApi({ rateLimitPerMinute: 1, trustProxy });
+      await searchVia(api, '192.0.2.1');
 
-    expect(await searchVia(api, '192.0.2.2')).toBe(expected);
-  });
+      expect(await searchVia(api, '192.0.2.2')).toBe(expectedStatus);
+    },
+  );
 });
 
 describe('the log', () => {

@@ -5,7 +5,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import { readDatabaseUrl } from '../../src/config';
 import { runWithConnection } from '../../src/database/connection';
 
-export type TemporaryDatabase = { url: string; drop: () => Promise<unknown> };
+export type TemporaryDatabase = { name: string; url: string; drop: () => Promise<unknown> };
 
 export async function queryRows(
   databaseUrl: string,
@@ -23,6 +23,7 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   url.pathname = name;
   await queryRows(serverUrl, sql`CREATE DATABASE ${sql.identifier(name)}`);
   return {
+    name,
     url: url.href,
     drop: () => queryRows(serverUrl, sql`DROP DATABASE ${sql.identifier(name)}`),
   };

@@ -18,6 +18,11 @@ export let testDatabase: TemporaryDatabase;
 if (isPostgresProject) {
   beforeAll(async () => {
     testDatabase = await createTemporaryDatabase();
+    // A commit that waited for a busy disk could exceed the pool's timeouts.
+    await queryRows(
+      testDatabase.url,
+      sql`ALTER DATABASE ${sql.identifier(testDatabase.name)} SET synchronous_commit = off`,
+    );
     await migrateDatabase(testDatabase.url);
   });
   afterEach(() => queryRows(testDatabase.url, DELETE_TEST_DATA));
