@@ -16,7 +16,7 @@ export type Repositories = {
 };
 
 export type Storage = Repositories & {
-  /** Locks taken by `work` last until it settles. Lock users, then clubs, then courts. */
+  /** Locks taken by `work` last until it settles. Lock users before clubs. */
   runTransaction<Result>(work: (repositories: Repositories) => Promise<Result>): Promise<Result>;
   checkConnection(): Promise<void>;
   /** Whether a repository threw `error` because the storage is unreachable or overloaded. */
