@@ -2,7 +2,7 @@ import { memoize, noop } from 'es-toolkit';
 import { useEffect } from 'react';
 
 import { useServices } from '../services/ServicesContext';
-import { removeStartedMatchReminders } from '../stores/reminders';
+import { removeEndedMatchReminders } from '../stores/reminders';
 import {
   createReminderScheduler,
   type ReminderScheduler,
@@ -26,7 +26,7 @@ export function useReminderSync(): void {
   const reminders = useRecords('reminder');
 
   useEffect(() => {
-    const removeReminders = (): void => removeStartedMatchReminders(stores, clock.getNow());
+    const removeReminders = (): void => removeEndedMatchReminders(stores, clock.getNow());
     // An import can add the reminder of a match that this phone has played since.
     removeReminders();
     return stores.match.subscribe(removeReminders);

@@ -19,11 +19,14 @@ export function moveMatchReminders(stores: Stores, match: Match, newStartAt: Dat
   }
 }
 
-/** Removes the reminders that have yet to notify of a match that was started ahead of its time. */
-export function removeStartedMatchReminders(stores: Stores, now: Date): void {
+/**
+ * Removes the reminders that have yet to notify of a match that is over. A live match keeps its
+ * reminder, since it can become planned again.
+ */
+export function removeEndedMatchReminders(stores: Stores, now: Date): void {
   for (const reminder of stores.reminder.getAll()) {
     const match = reminder.matchId === null ? undefined : stores.match.getById(reminder.matchId);
-    const hasStarted = match !== undefined && match.status !== 'planned';
-    if (hasStarted && isActive(reminder, now)) stores.reminder.remove(reminder.id);
+    const hasEnded = match?.status === 'completed' || match?.status === 'abandoned';
+    if (hasEnded && isActive(reminder, now)) stores.reminder.remove(reminder.id);
   }
 }

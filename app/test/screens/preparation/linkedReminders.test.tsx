@@ -34,12 +34,32 @@ describe("a match's reminder", () => {
     expect(listNotifications(services)).toMatchObject([{ fireAt: new Date(2027, 0, 12, 19) }]);
   });
 
-  test.each(['Delete Match', 'Start Scoring'])('is cancelled by %s', async (buttonName) => {
+  test('is cancelled when the match is deleted', async () => {
     const services = await setMatchReminder();
 
-    await pressButton(buttonName);
+    await pressButton('Delete Match');
 
     expect(listNotifications(services)).toEqual([]);
+  });
+
+  test('is cancelled when the match is discarded', async () => {
+    const services = await setMatchReminder();
+    await pressButton('Start Scoring');
+    await pressButton('Finish');
+
+    await pressButton('Discard Match');
+
+    expect(listNotifications(services)).toEqual([]);
+  });
+
+  test('stays when scoring was started by mistake', async () => {
+    const services = await setMatchReminder();
+    await pressButton('Start Scoring');
+    await pressButton('Finish');
+
+    await pressButton('Play It Later');
+
+    expect(listNotifications(services)).toMatchObject([{ fireAt: new Date(2027, 0, 9, 9, 30) }]);
   });
 
   test('is not scheduled when it is loaded after the match was played', async () => {
