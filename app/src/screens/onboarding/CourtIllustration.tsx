@@ -1,29 +1,28 @@
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { mixColors } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeContext';
-import {
-  BALL_POSITION,
-  COURT_ASPECT_RATIO,
-  COURT_PATHS,
-  COURT_VIEW_BOX,
-  PLAYERS,
-  projectPoint,
-} from './courtGeometry';
+import { BALL_POSITION, COURT_PATHS, COURT_VIEW_BOX, PLAYERS, projectPoint } from './courtGeometry';
 
 const FLOOR_TINT_RATIO = 0.28;
+const MAX_HEIGHT = 236;
+const MIN_HEIGHT = 104;
+/** The height of everything else on the welcome step. */
+const RESERVED_HEIGHT = 500;
 
 /** A padel court during a lob, with each half in its team's colour. */
 export function CourtIllustration(): ReactNode {
   const { colors } = useTheme();
   const { accent, opponent, surface, text } = colors;
+  const height = clamp(useWindowDimensions().height - RESERVED_HEIGHT, MIN_HEIGHT, MAX_HEIGHT);
   const ballCenter = projectPoint(BALL_POSITION);
 
   return (
-    <View aria-hidden style={styles.frame}>
-      <Svg width="100%" height="100%" viewBox={COURT_VIEW_BOX}>
+    <View aria-hidden>
+      <Svg width="100%" height={height} viewBox={COURT_VIEW_BOX}>
         <Path d={COURT_PATHS.ourHalf} fill={mixColors(accent, surface, FLOOR_TINT_RATIO)} />
         <Path d={COURT_PATHS.theirHalf} fill={mixColors(opponent, surface, FLOOR_TINT_RATIO)} />
         <G fill={text} stroke={text} strokeWidth={0.07} strokeLinejoin="round">
@@ -52,7 +51,3 @@ export function CourtIllustration(): ReactNode {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', width: '100%', maxWidth: 420, aspectRatio: COURT_ASPECT_RATIO },
-});

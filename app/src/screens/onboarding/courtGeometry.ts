@@ -14,7 +14,6 @@ const SIDE_GLASS_LENGTH = 4;
 const SERVICE_LINE_OFFSET = 3;
 
 export const COURT_VIEW_BOX = '-0.5 -12.6 27 17.6';
-export const COURT_ASPECT_RATIO = 27 / 17.6;
 
 /** An axonometric projection into `COURT_VIEW_BOX`. */
 export function projectPoint([x, y, z]: CourtPoint): { cx: number; cy: number } {
