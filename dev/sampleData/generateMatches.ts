@@ -55,10 +55,13 @@ export function generateMatches({
   const random = createRandom(seed);
   const mates = [...SAMPLE_PARTNERS, ...SAMPLE_OPPONENTS].map(({ mate }) => mate);
   const sample: SampleMatches = { mates, matches: [], logsByMatchId: {} };
+  let daysAgo = Infinity;
   for (let matchNumber = 1; matchNumber <= matchCount; matchNumber += 1) {
     const laterMatchCount = matchCount - matchNumber;
     const jitter = laterMatchCount === 0 ? 0 : random();
-    const daysAgo = 1 + Math.floor(((laterMatchCount + jitter) * dayCount) / matchCount);
+    const jitteredDaysAgo = 1 + Math.floor(((laterMatchCount + jitter) * dayCount) / matchCount);
+    // Two matches on one evening would overlap.
+    daysAgo = Math.min(jitteredDaysAgo, daysAgo - 1);
     const { match, log } = generateMatch(random, {
       id: `sample-match-${matchNumber}`,
       playedDate: addLocalDays(today, -daysAgo),

@@ -11,6 +11,12 @@ test('the sample season is a valid backup', async () => {
   expect((await readBackup(buildBackupFile(season))).records).toMatchObject(season);
 });
 
+test('no two sample matches are on the same day', () => {
+  const { match } = createScenario('resultsOnly', NOW);
+
+  expect(new Set(match.map(({ playedDate }) => playedDate)).size).toBe(150);
+});
+
 test('saving a sample journal entry in the editor changes nothing', () => {
   const entries = createScenario('season', NOW).journalEntry;
 
