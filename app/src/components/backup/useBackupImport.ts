@@ -55,11 +55,11 @@ export function useBackupImport(): BackupImport {
     if (!isWritten) return setErrorMessage(WRITE_FAILURE_MESSAGE);
 
     // An import from the welcome screen skips the onboarding step that asks for the permission.
-    const hasReminders = plan.records.reminder.some((reminder) =>
+    const hasActiveReminder = plan.records.reminder.some((reminder) =>
       isActive(reminder, clock.getNow()),
     );
     const isPermissionMissing =
-      hasReminders && (await enableNotifications()).permission !== 'granted';
+      hasActiveReminder && (await enableNotifications()).permission !== 'granted';
     await reloadStores();
     showToast({ message: isPermissionMissing ? NO_PERMISSION_MESSAGE : 'Backup imported' });
   }

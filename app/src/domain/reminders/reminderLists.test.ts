@@ -1,4 +1,5 @@
 import {
+  buildPastReminder,
   buildReminder,
   buildReminderSeries,
   buildRepeatingReminder,
@@ -6,7 +7,7 @@ import {
 import { exceedsActiveLimit, groupReminders } from './reminderLists';
 
 const NOW = new Date('2027-01-07T12:00-08:00');
-const PAST_REMINDER = buildReminder({ id: 'past', fireAt: '2027-01-02T18:00:00.000Z' });
+const PAST_REMINDER = buildPastReminder();
 const NEW_REMINDER = buildReminder({ id: 'new' });
 
 test('groupReminders lists upcoming reminders soonest first and past ones newest first', () => {
@@ -24,7 +25,7 @@ test.each([
   ['a 61st', 60, NEW_REMINDER, true],
   ['an edit of an active reminder', 61, buildReminder({ id: 'reminder-1' }), false],
   ['a past reminder that stays past', 60, PAST_REMINDER, false],
-  ['a past reminder moved to the future', 60, buildReminder({ id: 'past' }), true],
+  ['a past reminder moved to the future', 60, buildReminder({ id: PAST_REMINDER.id }), true],
 ])('exceedsActiveLimit for %s, with %i active', (_, activeCount, reminder, expected) => {
   const storedReminders = [...buildReminderSeries(activeCount), PAST_REMINDER];
 
