@@ -1,11 +1,15 @@
 import type { ErrorCode } from '@tanteo/contract';
 
-/**
- * `unreachable` covers no connection, a timeout, and a response that is not the API's.
- * `booking_unconfirmed` means that a booking request failed in a way that leaves its outcome unknown.
- * `token_not_stored` means that the token store rejected a new session token.
- */
-export type ApiErrorCode = ErrorCode | 'unreachable' | 'booking_unconfirmed' | 'token_not_stored';
+export type ApiErrorCode =
+  | ErrorCode
+  /** No connection, a timeout, or a response that is not the API's. */
+  | 'unreachable'
+  /** A booking request failed in a way that leaves its outcome unknown. */
+  | 'booking_unconfirmed'
+  /** The server's `court_has_bookings` in response to a change of time zone. */
+  | 'time_zone_has_bookings'
+  /** The token store rejected a new session token. */
+  | 'token_not_stored';
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;

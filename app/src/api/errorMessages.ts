@@ -10,6 +10,8 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   unreachable: 'The booking service could not be reached. Check your connection and try again.',
   booking_unconfirmed:
     'No confirmation arrived, but the court may be booked. Try again to check. It will not be booked twice.',
+  time_zone_has_bookings:
+    'That time zone would change the times of upcoming bookings or blocks. Cancel them first, or keep the time zone.',
   token_not_stored: 'This phone could not store your sign-in. Send a new code and try again.',
   invalid_request: 'Some details were not accepted. Check them and try again.',
   unauthenticated: 'You have been signed out. Sign in again to continue.',

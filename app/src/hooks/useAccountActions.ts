@@ -22,20 +22,22 @@ export function useAccountActions(account: Account): AccountActions {
   const { clock, tokenStore } = useServices();
   const queryKey = [ACCOUNT_QUERY_NAME, account.id];
 
+  /** A failure may mean that the account has gained or lost a club since the last refresh. */
+  function refreshAndRethrow(error: unknown): never {
+    void queryClient.invalidateQueries({ queryKey });
+    throw error;
+  }
+
   return {
     async deleteAccount() {
-      await api.deleteAccount().catch((error: unknown) => {
-        // The refusal may be for a club that this phone does not know of yet.
-        void queryClient.invalidateQueries({ queryKey });
-        throw error;
-      });
+      await api.deleteAccount().catch(refreshAndRethrow);
       const deletedBookings = bookings.filter(({ start }) => isAfter(start, clock.getNow()));
       unlinkBookings(stores, deletedBookings);
       if (isSignedInAs(stores, account.id)) await clearAccount(stores, tokenStore);
     },
 
     async transferClub(body) {
-      const playerAccount = await api.transferClub(body);
+      const playerAccount = await api.transferClub(body).catch(refreshAndRethrow);
       // A refresh that started before the transfer would restore the manager role.
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, playerAccount);

@@ -9,6 +9,7 @@ import type {
   SlotTemplate,
 } from '@tanteo/contract';
 
+import { ApiError, hasErrorCode } from '../api/apiError';
 import { useApi } from './useApi';
 import { useManagedClubQueryKey } from './useManagedClub';
 
@@ -20,6 +21,12 @@ type ManagedClubActions = {
   createBlock: (body: BlockRequest) => Promise<unknown>;
   deleteBlock: (blockId: string) => Promise<unknown>;
 };
+
+function throwProfileError(error: unknown): never {
+  throw hasErrorCode(error, 'court_has_bookings')
+    ? new ApiError('time_zone_has_bookings', String(error))
+    : error;
+}
 
 /**
  * The server replaces the lists of courts and templates whole. So a change is applied to a fresh
@@ -41,7 +48,8 @@ export function useManagedClubActions(): ManagedClubActions {
   }
 
   return {
-    updateProfile: (profile) => refreshAfter(api.updateClub(profile)).then(cacheClub),
+    updateProfile: (profile) =>
+      refreshAfter(api.updateClub(profile)).then(cacheClub, throwProfileError),
     async updateCourts(applyChange) {
       const club = await api.getManagedClub();
       const request = api.replaceCourts({ courts: applyChange(club.courts) });
