@@ -67,10 +67,6 @@ export async function completeSignIn(server, email: string) {
   await enterText('Code', server.getSignInCode(email));
 }
 
-export function refuseConnections(server) {
-  server.beforeAppRequest.mockRejectedValue(new Error('Connection refused'));
-}
-
 /** Takes the offer of a match for a booking, and returns to the screen that made it. */
 export async function saveLinkedMatch() {
   await pressButton('Create Match');

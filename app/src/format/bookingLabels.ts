@@ -48,6 +48,10 @@ export function formatBookedCourt({
   return `${clubName}, ${courtName}`;
 }
 
+export function formatClubCancellation(reason: Booking['cancellationReason']): string {
+  return reason === null ? 'Cancelled by the club' : `Cancelled by the club: ${reason}`;
+}
+
 /** `10:30–12:00` on the club's clock. `formatClockTime` comes from `useTimeFormat`. */
 export function formatSlotTimes(
   { localStartTime, localEndTime }: SlotTimes,

@@ -2,6 +2,7 @@ import type { ClubBooking, Court } from '@tanteo/contract';
 
 import { WEEKDAYS } from '../domain/calendar/localDate';
 import type { TemplateGroup } from '../domain/manager/templateGroups';
+import { formatClubCancellation } from './bookingLabels';
 import { formatWeekday } from './dates';
 import { formatQuantity } from './numbers';
 
@@ -62,7 +63,7 @@ export function formatBookingHolder({ kind, playerEmail, note }: ClubBooking): s
 
 export function formatCancellation({ cancelledBy, cancellationReason }: ClubBooking): string {
   return cancelledBy === 'club'
-    ? `Cancelled by the club: ${cancellationReason}`
+    ? formatClubCancellation(cancellationReason)
     : 'Cancelled by the player';
 }
 

@@ -5,12 +5,11 @@ import { minutesToMilliseconds } from 'date-fns';
 import { useState } from 'react';
 
 import { roundPosition } from '../domain/booking/clubSearch';
+import type { PositionFailure } from '../domain/booking/types';
 import { useServices } from '../services/ServicesContext';
 import { useClubCache } from '../stores/clubs';
 
 const POSITION_STALE_TIME_MS = minutesToMilliseconds(5);
-
-export type PositionFailure = 'denied' | 'unavailable';
 
 export type SearchLocation = {
   /** `undefined` while the position is being read, and `null` when a postal code is needed. */

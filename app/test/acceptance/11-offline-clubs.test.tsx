@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { findListedClubNames, refuseConnections, renderFindCourts } from '../courts';
+import { findListedClubNames, renderFindCourts } from '../courts';
 import { createFakeNetwork } from '../fakes/fakeServices';
+import { refuseConnections } from '../networkFailures';
 import { restartApp } from '../renderApp';
 import { openTab } from '../userActions';
 

@@ -1,7 +1,9 @@
 import { courtInputSchema, type Court, type CourtInput } from '@tanteo/contract';
 
+import { normalizeText } from '../normalizeText';
+
 function isNameInUse(courts: Court[], name: string): boolean {
-  return courts.some((court) => court.name.toLowerCase() === name.toLowerCase());
+  return courts.some((court) => normalizeText(court.name) === normalizeText(name));
 }
 
 /** The rules of one court among `courts`. */

@@ -6,6 +6,7 @@ import {
 } from '@tanteo/contract';
 import { differenceBy, isEqual, sortBy, unionBy } from 'es-toolkit';
 import { z } from 'zod';
+
 import { WEEKDAYS } from '../calendar/localDate';
 
 /** One set of hours on every combination of `courtIds` and `weekdays`. */

@@ -3,12 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { returnToForeground } from '../../appState';
 import { buildPlannedMatch } from '../../builders/matches';
 import { buildReminder } from '../../builders/reminders';
-import { refuseConnections } from '../../courts';
+import { delayResponses, refuseConnections, UNREACHABLE_MESSAGE } from '../../networkFailures';
 import { readStoredRecords } from '../../renderApp';
 import { enterText, pressButton } from '../../userActions';
 import { FRIDAY_SLOT_START, PLAYER_EMAIL, startClub } from '../manager/managedClub';
 import { renderSettings } from '../profile/settingsActions';
-import { delayResponses, renderAccount, UNREACHABLE_MESSAGE } from './accountActions';
+import { renderAccount } from './accountActions';
 
 /** Renders Account for a player with one upcoming booking, its match and its reminder. */
 async function renderBookedPlayer() {
@@ -174,6 +174,20 @@ describe('handing a club over', () => {
     await releaseResponses();
 
     expect(screen.getByText('Player')).toBeOnTheScreen();
+  });
+
+  test('shows the new role when only its response was lost', async () => {
+    const { server, manager } = await startClub();
+    await renderAccount(manager);
+    await pressButton('Hand Over Club');
+    server.beforeAppRequest.mockImplementationOnce(async () => {
+      await manager.api.transferClub({ email: PLAYER_EMAIL });
+      throw new Error('Connection reset');
+    });
+
+    await submitTransfer(PLAYER_EMAIL);
+
+    expect(await screen.findByText('Player')).toBeOnTheScreen();
   });
 
   test('gives the new manager the console at the next start', async () => {

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { startBookingServer } from '../../bookingServer';
-import { refuseConnections } from '../../courts';
+import { delayResponses, refuseConnections, UNREACHABLE_MESSAGE } from '../../networkFailures';
 import { readStoredRecords } from '../../renderApp';
 import { enterText, pressButton } from '../../userActions';
-import { delayResponses, renderAccount, requestCode, UNREACHABLE_MESSAGE } from './accountActions';
+import { renderAccount, requestCode } from './accountActions';
 
 const EMAIL = 'marta@example.test';
 

@@ -1,15 +1,9 @@
 import { TEST_LOGINS } from '@tanteo/dev-server';
 import { act, screen } from '@testing-library/react-native';
 
-import {
-  chooseFirstSlot,
-  createBooking,
-  refuseConnections,
-  renderPlayerApp,
-  startWithPlayer,
-} from '../../courts';
+import { chooseFirstSlot, createBooking, renderPlayerApp, startWithPlayer } from '../../courts';
+import { delayResponses, refuseConnections } from '../../networkFailures';
 import { flushUpdates, pressButton } from '../../userActions';
-import { delayResponses } from '../account/accountActions';
 
 const RETRY_INTERVAL_MS = 15_000;
 const UNCONFIRMED_MESSAGE = /^No confirmation arrived, but the court may be booked/;

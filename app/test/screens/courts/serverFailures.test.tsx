@@ -8,7 +8,6 @@ import {
   createBooking,
   findListedClubNames,
   openMyBookings,
-  refuseConnections,
   renderFindCourts,
   renderPlayerApp,
   startWithPlayer,
@@ -16,6 +15,7 @@ import {
 import { createFakeLocation } from '../../fakes/fakeLocation';
 import { createFakeNetwork, TEST_NOW } from '../../fakes/fakeServices';
 import { readPointScore, scorePoints } from '../../liveMatch';
+import { refuseConnections } from '../../networkFailures';
 import { renderApp, restartApp } from '../../renderApp';
 import { flushUpdates, openTab, pressButton } from '../../userActions';
 

@@ -2,9 +2,9 @@ import { createEmptyClub } from '@tanteo/dev-server';
 import { screen } from '@testing-library/react-native';
 
 import { returnToForeground } from '../../appState';
-import { refuseConnections } from '../../courts';
+import { delayResponses, refuseConnections } from '../../networkFailures';
 import { enterText, flushUpdates, pressButton, pressByRole } from '../../userActions';
-import { delayResponses, renderAccount, requestCode } from '../account/accountActions';
+import { renderAccount, requestCode } from '../account/accountActions';
 import { PLAYER_EMAIL, renderConsole, startClub } from './managedClub';
 
 const REFETCH_INTERVAL_MS = 60_000;

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { returnToForeground } from '../../appState';
-import { refuseConnections } from '../../courts';
 import { createFakeLocation } from '../../fakes/fakeLocation';
+import { refuseConnections, UNREACHABLE_MESSAGE } from '../../networkFailures';
 import { enterText, flushUpdates, openTab, pressButton, pressByRole } from '../../userActions';
-import { UNREACHABLE_MESSAGE } from '../account/accountActions';
 import { openConsoleTab, renderConsole, startClub } from './managedClub';
 
 const TEN_MINUTES_MS = 600_000;
@@ -52,6 +51,16 @@ test.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test('says why the time zone cannot change while a booking is upcoming', async () => {
+  const { player, fridaySlot } = await renderProfile();
+  await player.api.createBooking(fridaySlot);
+
+  await enterText('Time zone', 'Europe/Lisbon');
+  await pressButton('Save Profile');
+
+  expect(screen.getByText(/^That time zone would change the times of/)).toBeOnTheScreen();
+});
+
 test("takes the phone's position", async () => {
   await renderProfile();
 
@@ -66,7 +75,7 @@ test('explains a denied location permission', async () => {
 
   await pressButton("Use This Phone's Position");
 
-  expect(screen.getByText(/^Location is turned off for Tanteo/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Location is off for Tanteo/)).toBeOnTheScreen();
 });
 
 test("takes the phone's time zone", async () => {

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { refuseConnections } from '../../courts';
+import { refuseConnections, UNREACHABLE_MESSAGE } from '../../networkFailures';
 import { enterText, pickDateTime, pressButton, pressByRole } from '../../userActions';
-import { UNREACHABLE_MESSAGE } from '../account/accountActions';
 import { renderConsole, startClub } from './managedClub';
 
 async function listCourtNames(manager) {

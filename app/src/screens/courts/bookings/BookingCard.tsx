@@ -6,6 +6,7 @@ import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { isActiveBooking } from '../../../domain/booking/bookingLists';
+import { formatClubCancellation } from '../../../format/bookingLabels';
 import { BookingLinks } from './BookingLinks';
 import { CancelBookingButton } from './CancelBookingButton';
 import { SlotSummary } from './SlotSummary';
@@ -21,10 +22,7 @@ export function BookingCard({ booking, now }: { booking: Booking; now: Date }): 
         <Banner icon="close-circle-outline" message="Cancelled by you" />
       )}
       {cancelledBy === 'club' && (
-        <Banner
-          tone="danger"
-          message={['Cancelled by the club', cancellationReason].filter(Boolean).join(': ')}
-        />
+        <Banner tone="danger" message={formatClubCancellation(cancellationReason)} />
       )}
       {isActive && (
         <View>

@@ -8,14 +8,16 @@ import { hasErrorCode } from '../../../api/apiError';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { Banner } from '../../../components/Banner';
 import { CountryField } from '../../../components/booking/CountryField';
+import { PositionFailureBanner } from '../../../components/booking/PositionFailureBanner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FormTextField } from '../../../components/form/TextField';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
+import type { PositionFailure } from '../../../domain/booking/types';
 import type { ClubSearch } from '../../../hooks/useClubSearch';
-import type { PositionFailure, SearchLocation } from '../../../hooks/useSearchLocation';
+import type { SearchLocation } from '../../../hooks/useSearchLocation';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme/tokens';
 
@@ -61,14 +63,8 @@ export function LocationForm({ header, location, search, onClose }: LocationForm
   return (
     <Screen header={header} footer={<Button label="Find Clubs" onPress={submitForm} />}>
       {failureMessage !== undefined && <Banner tone="danger" message={failureMessage} />}
-      {positionFailure === 'denied' && (
-        <Banner
-          message="Location is off for Tanteo. Allow it in Settings, or enter a postal code."
-          action={{ label: 'Settings', onPress: system.openAppSettings }}
-        />
-      )}
-      {positionFailure === 'unavailable' && (
-        <Banner message="Your location was not found. Turn on location services, or enter a postal code." />
+      {positionFailure && (
+        <PositionFailureBanner failure={positionFailure} alternative="enter a postal code" />
       )}
       <Card style={{ paddingTop: spacing.sm }}>
         <ListRow

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { Banner } from '../../../../components/Banner';
+import { PositionFailureBanner } from '../../../../components/booking/PositionFailureBanner';
 import { Button } from '../../../../components/Button';
 import { FormTextField } from '../../../../components/form/TextField';
 import { Column, Row } from '../../../../components/Layout';
+import type { PositionFailure } from '../../../../domain/booking/types';
 import { toCoordinateText } from '../../../../domain/manager/clubProfileForm';
 import { useServices } from '../../../../services/ServicesContext';
 import { GUTTER } from '../../../../theme/tokens';
@@ -18,11 +19,6 @@ const COORDINATE_FIELDS = [
   { name: 'lon', label: 'Longitude' },
 ] as const;
 
-const FAILURE_MESSAGES = {
-  denied: 'Location is turned off for Tanteo. Allow it in Settings, or type the position.',
-  unavailable: 'Your position could not be found. Try again outdoors, or type it.',
-};
-
 const USER_EDIT = { shouldDirty: true, shouldValidate: true };
 
 export function LocationFields({
@@ -30,8 +26,8 @@ export function LocationFields({
 }: {
   form: ClubProfileForm;
 }): ReactNode {
-  const { location, system } = useServices();
-  const [failure, setFailure] = useState<keyof typeof FAILURE_MESSAGES | null>(null);
+  const { location } = useServices();
+  const [failure, setFailure] = useState<PositionFailure | null>(null);
 
   async function copyPhonePosition(): Promise<void> {
     setFailure(null);
@@ -66,17 +62,7 @@ export function LocationFields({
         label="Use This Phone's Position"
         onPress={copyPhonePosition}
       />
-      {failure && (
-        <Banner
-          tone="danger"
-          message={FAILURE_MESSAGES[failure]}
-          action={
-            failure === 'denied'
-              ? { label: 'Settings', onPress: system.openAppSettings }
-              : undefined
-          }
-        />
-      )}
+      {failure && <PositionFailureBanner failure={failure} alternative="type the position" />}
       <FormTextField
         control={control}
         name="timeZone"
