@@ -9,6 +9,7 @@ test.each([
   ['usa', 'US'],
   ['es', 'ES'],
   ['Holland', 'NL'],
+  ['united s', 'US'],
 ])('lists first for "%s" the country %s', (searchText, expectedCode) => {
   expect(searchCountries(searchText)[0].code).toBe(expectedCode);
 });

@@ -20,12 +20,13 @@ export function findCountryName(countryCode: string): string | undefined {
 
 /**
  * Matches the code and the English, native and informal names, ignoring case and accents. Exact
- * matches come first.
+ * matches come first, then English names that start with `searchText`.
  */
 export function searchCountries(searchText: string): Country[] {
   const normalizedText = normalizeSearchText(searchText);
   return union(
     COUNTRIES.filter(({ searchNames }) => searchNames.includes(normalizedText)),
+    COUNTRIES.filter(({ name }) => normalizeSearchText(name).startsWith(normalizedText)),
     COUNTRIES.filter(({ searchNames }) =>
       searchNames.some((name) => name.includes(normalizedText)),
     ),
