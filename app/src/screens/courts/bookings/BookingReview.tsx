@@ -55,6 +55,6 @@ export function BookingReview({ slot, onBooked }: ConfirmFooterProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  // It takes only the height that the terms leave free.
-  diagram: { flexGrow: 1, maxHeight: 180 },
+  // It grows only into the height that the terms leave free.
+  diagram: { flexGrow: 1, minHeight: 56, maxHeight: 180 },
 });

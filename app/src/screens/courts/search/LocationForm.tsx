@@ -60,12 +60,15 @@ export function LocationForm({ header, location, search, onClose }: LocationForm
     if (failure === null) onClose();
   }
 
-  return (
-    <Screen header={header} footer={<Button label="Find Clubs" onPress={submitForm} />}>
+  const footer = (
+    <>
       {failureMessage !== undefined && <Banner tone="danger" message={failureMessage} />}
-      {positionFailure && (
-        <PositionFailureBanner failure={positionFailure} alternative="enter a postal code" />
-      )}
+      <Button label="Find Clubs" onPress={submitForm} />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
       <Card style={{ paddingTop: spacing.sm }}>
         <ListRow
           icon="location"
@@ -95,6 +98,9 @@ export function LocationForm({ header, location, search, onClose }: LocationForm
           )}
         />
       </Card>
+      {positionFailure && (
+        <PositionFailureBanner failure={positionFailure} alternative="enter a postal code" />
+      )}
       <Button
         variant="secondary"
         icon="navigate-outline"
