@@ -1,7 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 
 import { stallRequests } from '../support/api';
-import { getVisibleText, openApp, openTab, pressButton, pressByRole, test } from '../support/app';
+import {
+  getVisibleText,
+  openApp,
+  openTab,
+  pressButton,
+  pressByRole,
+  test,
+  watchPage,
+} from '../support/app';
 import { bookCourt, chooseFreeSlot, openClub, signInToBook } from '../support/booking';
 import { saveNewMatch } from '../support/matches';
 
@@ -19,12 +27,14 @@ async function confirmAndReadOutcome(page: Page) {
 
 test('one of two players who confirm the same slot gets it', async ({ page, browser }) => {
   const secondPage = await browser.newPage();
+  const secondPageErrors = watchPage(secondPage);
   await prepareBooking(page, 'first@tanteo.test');
   await prepareBooking(secondPage, 'second@tanteo.test');
 
   const outcomes = await Promise.all([page, secondPage].map(confirmAndReadOutcome));
 
   expect(outcomes.sort()).toEqual(['Court Booked', 'Slot just taken']);
+  expect(secondPageErrors).toEqual([]);
   await secondPage.close();
 });
 

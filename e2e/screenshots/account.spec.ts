@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { abortRequests } from '../support/api';
 import { getVisibleText, openApp, pressButton, pressByRole, test } from '../support/app';
+import { waitForToast } from '../support/booking';
 import { captureScreen } from '../support/captureScreen';
 import { createProjectEmail, openAccount, openManagerConsole } from '../support/signIn';
 
@@ -62,7 +63,7 @@ test('the console of a busy club', async ({ page }) => {
   await page.getByLabel('Closes').blur();
   await captureScreen(page, 'manager-hours-editor', 2);
   await pressButton(page, 'Replace Hours');
-  await expect(getVisibleText(page, 'Opening Hours')).toBeVisible();
+  await waitForToast(page, 'Hours saved.');
   await captureScreen(page, 'manager-hours', 1);
 
   await pressByRole(page, 'tab', 'Club');

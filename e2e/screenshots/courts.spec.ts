@@ -107,6 +107,16 @@ test('Club Detail and Booking Confirm', async ({ page }) => {
   await chooseFreeSlot(page);
   await captureScreen(page, 'courts-confirm');
   await signInToBook(page, createProjectEmail('leo'));
+
+  await page.route(`${API_URL}/bookings`, (route) =>
+    route.fulfill({ status: 409, json: { code: 'slot_taken', message: 'Slot just taken' } }),
+  );
+  await pressButton(page, 'Confirm Booking');
+  await expect(getVisibleText(page, 'Slot just taken')).toBeVisible();
+  await captureScreen(page, 'courts-slot-taken', 1);
+  await pressButton(page, 'Choose Another Slot');
+  await chooseFreeSlot(page);
+
   await abortRequests(page);
   await pressButton(page, 'Confirm Booking');
   await captureScreen(page, 'courts-unconfirmed', 1);

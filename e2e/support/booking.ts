@@ -48,3 +48,9 @@ export async function openMyBookings(page: Page) {
   await openTab(page, 'Courts');
   await pressButton(page, 'My Bookings');
 }
+
+/** Waits until the toast has appeared and gone, so that it covers nothing in a screenshot. */
+export async function waitForToast(page: Page, message: string) {
+  await expect(getVisibleText(page, message)).not.toHaveCount(0);
+  await expect(getVisibleText(page, message)).toHaveCount(0);
+}
