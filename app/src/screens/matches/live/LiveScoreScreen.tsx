@@ -83,5 +83,5 @@ function useIsCompact(): boolean {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.md },
+  content: { flexGrow: 1, paddingHorizontal: spacing.md },
 });
