@@ -78,6 +78,15 @@ test('reports fewer points won in later sets', () => {
   ]);
 });
 
+test('ignores a difference of one percentage point that passes the z-test', () => {
+  const insights = findSummaryInsights({
+    points: { wonCount: 101_000, totalCount: 200_000 },
+    pointsBySet: [{ wonCount: 51_000, totalCount: 100_000 }],
+  });
+
+  expect(insights).toEqual([]);
+});
+
 test('reports lower accuracy in later sets', () => {
   const insights = findSummaryInsights({
     accuracy: { wonCount: 100, totalCount: 200 },

@@ -6,9 +6,11 @@ import type { WinCount } from './matchSummary';
 import { findWeakestShot } from './shotRanking';
 import { computeShotTypeStats } from './shotTypeStats';
 import type { StatsScope } from './statsScope';
-import { computeZScore } from './zScore';
+import { computeRatioDifference, computeZScore } from './zScore';
 
 const MIN_Z_SCORE = 2.8;
+/** Over years of points, a difference that is too small to matter also passes the z-test. */
+const MIN_RATIO_DIFFERENCE = 0.03;
 const MAX_INSIGHT_COUNT = 3;
 
 /** `zScore` is positive if `sample` is above `baseline`. */
@@ -32,8 +34,15 @@ function findDifferences(scope: StatsScope): Difference[] {
       ...comparison,
       zScore: computeZScore(comparison.sample, comparison.baseline),
     }))
-    .filter(({ zScore }) => Math.abs(zScore) >= MIN_Z_SCORE);
+    .filter(isSignificant);
   return orderBy(differences, [({ zScore }) => Math.abs(zScore), 'zScore'], ['desc', 'desc']);
+}
+
+function isSignificant({ zScore, sample, baseline }: Difference): boolean {
+  return (
+    Math.abs(zScore) >= MIN_Z_SCORE &&
+    Math.abs(computeRatioDifference(sample, baseline)) >= MIN_RATIO_DIFFERENCE
+  );
 }
 
 /** Partners are one topic: a partner above the others implies that the others are below. */

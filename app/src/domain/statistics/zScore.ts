@@ -12,6 +12,9 @@ export function computeZScore(sample: WinCount, baseline: WinCount): number {
   const pooled = (sample.wonCount + baseline.wonCount) / (sample.totalCount + baseline.totalCount);
   const variance = pooled * (1 - pooled) * (1 / sample.totalCount + 1 / baseline.totalCount);
   if (variance === 0) return 0;
-  const difference = sample.wonCount / sample.totalCount - baseline.wonCount / baseline.totalCount;
-  return difference / Math.sqrt(variance);
+  return computeRatioDifference(sample, baseline) / Math.sqrt(variance);
+}
+
+export function computeRatioDifference(sample: WinCount, baseline: WinCount): number {
+  return sample.wonCount / sample.totalCount - baseline.wonCount / baseline.totalCount;
 }
