@@ -1,7 +1,8 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 
 import { buildFormat, buildLog } from '../../../test/builders/scoring';
+import { renderChart } from '../../../test/renderChart';
 import { computeMatchFlow } from '../../domain/statistics/matchFlow';
 import { MomentumChart } from './MomentumChart';
 
@@ -10,8 +11,10 @@ const THEIR_COLOR = '#62AEFF';
 
 /** Draws the momentum 0, 1, 0, −1 with 10 pixels a point and the axis at y = 12. */
 beforeEach(() => {
-  render(<MomentumChart flow={computeMatchFlow(buildFormat(), buildLog('utt'))} height={24} />);
-  fireEvent(screen.getByRole('img'), 'layout', { nativeEvent: { layout: { width: 30 } } });
+  renderChart(
+    <MomentumChart flow={computeMatchFlow(buildFormat(), buildLog('utt'))} height={24} />,
+    30,
+  );
 });
 
 function getLinePath(color: string) {
