@@ -103,7 +103,7 @@ test('stats with unset records and an empty filter', async ({ page }) => {
   await captureScreen(page, 'stats-records-unset');
   await pressButton(page, 'Back');
   await pressButton(page, 'Filter');
-  await pressByRole(page, 'radio', 'Competitive');
+  await pressByRole(page, 'radio', 'Friendly');
   await pressButton(page, 'Show 0 Matches');
   await captureScreen(page, 'stats-empty-filter');
 });

@@ -25,11 +25,14 @@ export function describeSkillFactors(report: SkillReport): SkillFactor[] {
   ];
 }
 
+/** `Up 0.3`, `Down 0.1` or `No change`. */
+export function formatLevelChange(change: number): string {
+  if (change === 0) return 'No change';
+  return `${change > 0 ? 'Up' : 'Down'} ${formatLevel(Math.abs(change))}`;
+}
+
 export function describeLevelChange(change: number): RateChange {
-  const direction = getDirection(change);
-  const amount = formatLevel(Math.abs(change));
-  const descriptions = { up: `Up ${amount}`, down: `Down ${amount}`, unchanged: 'No change' };
-  return { direction, text: `${descriptions[direction]} in 3 months` };
+  return { direction: getDirection(change), text: `${formatLevelChange(change)} in 3 months` };
 }
 
 /** `Backhand · 36% (9 of 25)`. */

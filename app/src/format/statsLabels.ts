@@ -12,6 +12,13 @@ const CASE_NOUNS = {
   tieBreak: ['tie-break', 'tie-breaks'],
   game: ['game', 'games'],
   point: ['point', 'points'],
+  servePoint: ['point on serve', 'points on serve'],
+  returnPoint: ['point on return', 'points on return'],
+  breakPoint: ['break point', 'break points'],
+  goldenPoint: ['golden point', 'golden points'],
+  starPoint: ['star point', 'star points'],
+  setPoint: ['set point', 'set points'],
+  matchPoint: ['match point', 'match points'],
   livePoint: ['point scored live', 'points scored live'],
   shot: ['shot', 'shots'],
 } as const;

@@ -15,9 +15,7 @@ export function RankedBar({ label, detail, ratio }: RankedBarProps): ReactNode {
     <Row>
       <Column fill gap={spacing.xs}>
         <Row wrap justify="space-between" style={{ rowGap: 0 }}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {label}
-          </AppText>
+          <AppText variant="bodyStrong">{label}</AppText>
           <AppText variant="caption" color="secondaryText">
             {detail}
           </AppText>

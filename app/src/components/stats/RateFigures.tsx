@@ -29,17 +29,15 @@ export function RateBar(props: PressableRateProps): ReactNode {
 
   return (
     <RateTarget {...props}>
-      <Row aria-hidden>
-        <Column fill>
-          <MetricBar
-            label={label}
-            value={formatPercent(rate.ratio)}
-            ratio={rate.ratio}
-            caption={describeRate(rate, unit)}
-          />
-        </Column>
-        {onPress && <Icon name="chevron-forward" size={16} color="secondaryText" />}
-      </Row>
+      <Column gap={spacing.xs} aria-hidden>
+        <MetricBar label={label} value={formatPercent(rate.ratio)} ratio={rate.ratio} />
+        <Row justify="space-between">
+          <AppText variant="caption" color="secondaryText">
+            {describeRate(rate, unit)}
+          </AppText>
+          {onPress && <Icon name="chevron-forward" size={16} color="secondaryText" />}
+        </Row>
+      </Column>
     </RateTarget>
   );
 }

@@ -2,7 +2,7 @@ import type { CompletedMatch } from '../matches/types';
 import { computeSkillHistory } from '../skill/skillHistory';
 import { getSkillLevel, type SkillLevel } from '../skill/skillLevel';
 import { findInsights, type Insight } from './insights';
-import { listScoredSummaries } from './pointStats';
+import { hasPoints } from './pointStats';
 import { computeRecords, type PersonalRecords } from './records';
 import {
   computeWinRate,
@@ -49,7 +49,7 @@ export function computeOverviewStats(scope: StatsScope): OverviewStats {
   return {
     totals: computePeriodTotals(matches),
     previousTotals: computePeriodTotals(scope.previousMatches),
-    scoredMatchCount: listScoredSummaries(matches).length,
+    scoredMatchCount: matches.filter(hasPoints).length,
     latestResults: listLatestResults(matches),
     currentWinStreak: countCurrentWinStreak(matches),
     skill: getSkillLevel(computeSkillHistory(history), history.matches.length, scope.startDate),

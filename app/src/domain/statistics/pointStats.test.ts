@@ -1,11 +1,13 @@
 import { buildCompletedMatch } from '../../../test/builders/matches';
 import { buildFormat, buildGamePoints, buildLog } from '../../../test/builders/scoring';
+import { buildScope } from '../../../test/builders/statistics';
+import type { CompletedMatch } from '../matches/types';
 import type { MatchLog } from '../scoring/types';
-import { computePointStats } from './pointStats';
+import { computePointStats, computePointTrend } from './pointStats';
 import { summarizeMatch } from './summarizeMatch';
 
-function buildScoredMatch(log: MatchLog) {
-  return buildCompletedMatch({ summary: summarizeMatch(buildFormat(), log) });
+function buildScoredMatch(log: MatchLog, overrides: Partial<CompletedMatch> = {}) {
+  return buildCompletedMatch({ summary: summarizeMatch(buildFormat(), log), ...overrides });
 }
 
 const stats = computePointStats({
@@ -49,4 +51,27 @@ test('sums points for each of the three sets', () => {
 
 test('says how many matches the figures cover', () => {
   expect(stats).toMatchObject({ matchCount: 5, scoredMatchCount: 3, serveMatchCount: 2 });
+});
+
+describe('trend', () => {
+  const { month } = computePointTrend(
+    buildScope([
+      // We hold to 15, then lose the first point on return.
+      buildScoredMatch(buildLog('uutuu t'), { id: 'december', playedDate: '2026-12-20' }),
+      buildScoredMatch(buildLog('tt'), { id: 'january' }),
+      buildCompletedMatch({ id: 'result-only', summary: null }),
+    ]),
+  );
+
+  test('sums the points of one month', () => {
+    expect(month[0]).toMatchObject({
+      points: { wonCount: 4, totalCount: 6 },
+      servePoints: { wonCount: 4, totalCount: 5 },
+      returnPoints: { wonCount: 0, totalCount: 1 },
+    });
+  });
+
+  test('leaves out a match entered by result', () => {
+    expect(month.map(({ matchIds }) => matchIds)).toEqual([['december'], ['january']]);
+  });
 });

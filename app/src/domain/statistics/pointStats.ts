@@ -1,8 +1,9 @@
 import type { CompletedMatch } from '../matches/types';
 import { SET_INDEXES } from '../scoring/score';
-import type { MatchSummary, PointCounts } from './matchSummary';
+import type { PointCounts } from './matchSummary';
 import { listSummaries } from './playerHistory';
 import type { StatsScope } from './statsScope';
+import { computeTrend, type Trend } from './trendBuckets';
 import { sumRate, type Rate } from './winCount';
 
 export type PointStats = Record<keyof PointCounts, Rate> & {
@@ -15,14 +16,15 @@ export type PointStats = Record<keyof PointCounts, Rate> & {
   serveMatchCount: number;
 };
 
-/** Returns the summaries that have at least one point. */
-export function listScoredSummaries(matches: CompletedMatch[]): MatchSummary[] {
-  return listSummaries(matches).filter((summary) => summary.points.totalCount > 0);
+export type PointRates = Pick<PointStats, 'points' | 'servePoints' | 'returnPoints'>;
+
+export function hasPoints({ summary }: CompletedMatch): boolean {
+  return summary !== null && summary.points.totalCount > 0;
 }
 
 /** Computes the Points tab. */
 export function computePointStats({ matches }: Pick<StatsScope, 'matches'>): PointStats {
-  const summaries = listScoredSummaries(matches);
+  const summaries = listSummaries(matches.filter(hasPoints));
   const rateCount = (key: keyof PointCounts): Rate => sumRate(summaries, (summary) => summary[key]);
   return {
     points: rateCount('points'),
@@ -48,4 +50,13 @@ export function computePointStats({ matches }: Pick<StatsScope, 'matches'>): Poi
       ({ servePoints, returnPoints }) => servePoints.totalCount + returnPoints.totalCount > 0,
     ).length,
   };
+}
+
+/** Its buckets hold only the matches that have points. */
+export function computePointTrend(scope: StatsScope): Trend<PointRates> {
+  return computeTrend({ ...scope, matches: scope.matches.filter(hasPoints) }, (matches) => ({
+    points: sumRate(matches, ({ summary }) => summary?.points),
+    servePoints: sumRate(matches, ({ summary }) => summary?.servePoints),
+    returnPoints: sumRate(matches, ({ summary }) => summary?.returnPoints),
+  }));
 }

@@ -3,6 +3,7 @@ import { escape } from 'es-toolkit';
 import type { LocalDate } from '../../domain/calendar/localDate';
 import type { Profile } from '../../domain/players/types';
 import type { SkillReport } from '../../domain/skill/skillReport';
+import { MIN_SAMPLE_SIZE } from '../../domain/statistics/winCount';
 import { describeSkillFactors, formatMissingShots, formatTipTitle } from '../skillLabels';
 import { renderHeader } from './reportHeader';
 import { renderHistoryChart } from './reportHistoryChart';
@@ -32,7 +33,7 @@ export function renderReportHtml(report: SkillReport, profile: Profile, today: L
         <footer>
           Figures cover the last ${report.estimate.matchCount} matches, as the player recorded them in
           Tanteo. Points and games are the pair’s, and shots are the player’s own. A dash stands for a
-          percentage of fewer than 5 cases. The level is an estimate, not an official rating.
+          percentage of fewer than ${MIN_SAMPLE_SIZE} cases. The level is an estimate, not an official rating.
         </footer>
       </body>
     </html>`;

@@ -99,11 +99,25 @@ describe('Points', () => {
     expect(screen.getByLabelText('Points on return: 80%, 4 of 5 points')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['All points', 'This week so far: 67%, 8 of 12 points'],
+    ['Serve', 'This week so far: 57%, 4 of 7 points on serve'],
+    ['Return', 'This week so far: 80%, 4 of 5 points on return'],
+  ])('charts the trend of %s', async (metric, expectedLabel) => {
+    await openStats([buildScoredMatch(pointWinners)], 'Points');
+
+    await pressByRole('radio', metric);
+
+    expect(screen.getByLabelText(expectedLabel)).toBeChecked();
+  });
+
   test('counts break points converted and saved', async () => {
     await openStats([buildScoredMatch(pointWinners)], 'Points');
 
-    expect(screen.getByLabelText('Converted: 1 of 2 points · needs 3 more')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Saved: 1 of 1 point · needs 4 more')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Converted: 1 of 2 break points · needs 3 more'),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Saved: 1 of 1 break point · needs 4 more')).toBeOnTheScreen();
   });
 
   test('says how many matches the point and serve figures cover', async () => {
@@ -118,7 +132,7 @@ describe('Points', () => {
   test('says on Overview how many matches the points tile covers', async () => {
     await openStats([buildScoredMatch(pointWinners), RESULT_ONLY_MATCH]);
 
-    expect(screen.getByText('Points come from the 1 match scored live.')).toBeOnTheScreen();
+    expect(screen.getByText('Points cover the 1 match scored live.')).toBeOnTheScreen();
   });
 
   test('asks for live scoring when every match was entered by result', async () => {

@@ -9,6 +9,7 @@ import { ChangeArrow } from '../../../components/stats/ChangeText';
 import type { SkillLevel } from '../../../domain/skill/skillLevel';
 import type { OverviewStats } from '../../../domain/statistics/overviewStats';
 import { formatLevel, formatPercent, formatQuantity, MISSING_VALUE } from '../../../format/numbers';
+import { formatLevelChange } from '../../../format/skillLabels';
 import {
   describeChange,
   formatCases,
@@ -70,7 +71,7 @@ export function StatTiles({ scope, stats, onOpenTab }: StatTilesProps): ReactNod
       <Row style={styles.footer}>
         <AppText variant="footnote" color="secondaryText" style={styles.footnote}>
           {isPartlyScored
-            ? `Points come from the ${formatCases(scoredMatchCount, 'match')} scored live.`
+            ? `Points cover the ${formatCases(scoredMatchCount, 'match')} scored live.`
             : 'Tap a figure to see what is behind it.'}
         </AppText>
         <InfoButton title="These Figures" explanation={EXPLANATION} style={styles.infoButton} />
@@ -87,11 +88,7 @@ function describeSkill(skill: SkillLevel): TileContent {
   const value = formatLevel(skill.estimate.level);
   if (skill.isProvisional) return { value, caption: 'Provisional' };
   if (!skill.change) return { value, caption: skill.label };
-  return {
-    value,
-    caption: `${skill.change > 0 ? 'Up' : 'Down'} ${formatLevel(Math.abs(skill.change))}`,
-    direction: getDirection(skill.change),
-  };
+  return { value, caption: formatLevelChange(skill.change), direction: getDirection(skill.change) };
 }
 
 type TileProps = TileContent & { label: string; onPress: () => void };

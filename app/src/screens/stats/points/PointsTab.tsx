@@ -11,6 +11,7 @@ import { computePointStats } from '../../../domain/statistics/pointStats';
 import { describeChange, formatCoverage, formatWinCount } from '../../../format/statsLabels';
 import { useTabNavigation } from '../../../navigation/types';
 import type { ScopeProps } from '../useStatsScope';
+import { PointTrendsCard } from './PointTrendsCard';
 import { PressureCards } from './PressureCards';
 import { ServeCards } from './ServeCards';
 
@@ -46,6 +47,7 @@ export function PointsTab({ scope }: ScopeProps): ReactNode {
           {formatCoverage(stats.scoredMatchCount, stats.matchCount)}
         </AppText>
       </HeadlineCard>
+      <PointTrendsCard scope={scope} />
       <ServeCards stats={stats} />
       <StatCard
         title="Points by Set"

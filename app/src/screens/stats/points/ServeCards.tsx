@@ -36,8 +36,8 @@ export function ServeCards({ stats }: { stats: PointStats }): ReactNode {
         footnote={coverage}
       >
         <RateComparison>
-          <RateRing label="Converted" rate={stats.breakPointsEarned} unit="point" />
-          <RateRing label="Saved" rate={stats.breakPointsFaced} unit="point" />
+          <RateRing label="Converted" rate={stats.breakPointsEarned} unit="breakPoint" />
+          <RateRing label="Saved" rate={stats.breakPointsFaced} unit="breakPoint" />
         </RateComparison>
       </StatCard>
     </>

@@ -55,7 +55,7 @@ export function AccuracyCard({ scope, stats }: ScopeProps & { stats: ShotStats }
         <ChangeText change={describeChange(totals.accuracy, stats.previousAccuracy, period)} />
       </Column>
       <RadarChart axes={axes} summary={`Accuracy by shot: ${axisTexts.join(', ')}`} />
-      <Legend entries={legend} />
+      {legend.length > 1 && <Legend entries={legend} />}
     </StatCard>
   );
 }

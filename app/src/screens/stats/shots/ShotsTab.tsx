@@ -10,8 +10,8 @@ import { AccuracyCard } from './AccuracyCard';
 import { OutcomesCard } from './OutcomesCard';
 import { PatternCards } from './PatternCards';
 import { RankingCards } from './RankingCards';
-import { ShareCard } from './ShareCard';
 import { ShotPairsCard } from './ShotPairsCard';
+import { ShotShareCard } from './ShotShareCard';
 
 export function ShotsTab({ scope }: ScopeProps): ReactNode {
   const navigation = useTabNavigation();
@@ -36,7 +36,7 @@ export function ShotsTab({ scope }: ScopeProps): ReactNode {
       <AccuracyCard scope={scope} stats={stats} />
       <RankingCards ranking={stats} onOpenShot={openShot} />
       <OutcomesCard shotTypes={stats.shotTypes} onOpenShot={openShot} />
-      <ShareCard shotTypes={stats.shotTypes} />
+      <ShotShareCard shotTypes={stats.shotTypes} />
       <SectionHeading title="Patterns" />
       <PatternCards patterns={stats.patterns} />
       <ShotPairsCard pairs={stats.patterns.pairs} />

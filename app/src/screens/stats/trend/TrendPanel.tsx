@@ -30,7 +30,12 @@ export function TrendPanel<Values>({ scope, trend, metric }: TrendPanelProps<Val
   const [position, setPosition] = useState<TrendPosition>({});
   const buckets = trend[interval];
   const windowSize = WINDOW_SIZES[interval];
-  const { startIndex, selectedIndex } = getTrendWindow(buckets, windowSize, position);
+  const { startIndex, selectedIndex } = getTrendWindow(
+    buckets,
+    windowSize,
+    position,
+    (bucket) => metric.getRate(bucket).ratio !== null,
+  );
 
   const columns = buckets.slice(startIndex, startIndex + windowSize).map((bucket) => {
     const name = formatBucketName(bucket, interval, scope);

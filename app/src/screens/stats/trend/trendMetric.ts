@@ -15,6 +15,9 @@ export type TrendMetric<Values> = {
   emptyText?: string;
 };
 
+/** The first metric is selected initially. */
+export type TrendMetrics<Values> = [TrendMetric<Values>, ...TrendMetric<Values>[]];
+
 export type BucketReading = { value: string; detail: string };
 
 export function describeBucket<Values>(

@@ -11,18 +11,16 @@ export type TrendPosition = { startDate?: LocalDate; selectedDate?: LocalDate };
 
 type TrendWindow = { startIndex: number; selectedIndex: number };
 
-/**
- * Resolves `position` to indexes of `buckets`. The selection defaults to the latest bucket with a
- * match, and the window moves only if it does not contain the selection.
- */
-export function getTrendWindow(
-  buckets: TrendBucket[],
+/** Resolves `position` to indexes of `buckets`. The window moves only if it lacks the selection. */
+export function getTrendWindow<Bucket extends TrendBucket>(
+  buckets: Bucket[],
   size: number,
   position: TrendPosition,
+  hasValue: (bucket: Bucket) => boolean,
 ): TrendWindow {
   const startIndex = buckets.findIndex((bucket) => bucket.startDate === position.startDate);
   const index = buckets.findIndex((bucket) => bucket.startDate === position.selectedDate);
-  const selectedIndex = index >= 0 ? index : findDefaultIndex(buckets);
+  const selectedIndex = index >= 0 ? index : findDefaultIndex(buckets, hasValue);
   if (startIndex >= 0 && inRange(selectedIndex, startIndex, startIndex + size)) {
     return { startIndex, selectedIndex };
   }
@@ -30,7 +28,12 @@ export function getTrendWindow(
   return { startIndex: Math.max(0, buckets.length - (laterPageCount + 1) * size), selectedIndex };
 }
 
-function findDefaultIndex(buckets: TrendBucket[]): number {
-  const index = buckets.map((bucket) => bucket.matchIds.length > 0).lastIndexOf(true);
-  return index >= 0 ? index : buckets.length - 1;
+/** Returns the index of the latest bucket with a value, else with a match, else of the last. */
+function findDefaultIndex<Bucket extends TrendBucket>(
+  buckets: Bucket[],
+  hasValue: (bucket: Bucket) => boolean,
+): number {
+  const bucket =
+    buckets.filter(hasValue).at(-1) ?? buckets.filter(({ matchIds }) => matchIds.length > 0).at(-1);
+  return bucket ? buckets.indexOf(bucket) : buckets.length - 1;
 }

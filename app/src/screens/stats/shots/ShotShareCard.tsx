@@ -9,7 +9,7 @@ import { MIN_SAMPLE_SIZE } from '../../../domain/statistics/winCount';
 import { SHOT_TYPE_LABELS } from '../../../format/shotLabels';
 import { formatRateLabel, formatWinCount } from '../../../format/statsLabels';
 
-export function ShareCard({ shotTypes }: { shotTypes: ShotTypeStats[] }): ReactNode {
+export function ShotShareCard({ shotTypes }: { shotTypes: ShotTypeStats[] }): ReactNode {
   const taggedTypes = shotTypes.filter(({ shotCount }) => shotCount > 0);
   const hasMissingShare = taggedTypes.some(({ share }) => share.ratio === null);
 
