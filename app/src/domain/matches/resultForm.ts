@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { getResultFromSets } from '../scoring/matchSets';
 import { parseSetScores, toSetScoreInputs, type SetScoreInput } from '../scoring/parseSetScores';
-import { countSetsWon, getMatchWinner, SET_INDEXES, SETS_TO_WIN } from '../scoring/score';
+import { countSetsWon, getMatchWinner, SET_INDEXES, THIRD_SET_INDEX } from '../scoring/score';
 import type { MatchFormat } from '../scoring/types';
 import type { EnteredResult } from './matchEditing';
 import { MATCH_RESULTS, type Match, type MatchResult, type MatchSets } from './types';
@@ -69,8 +69,8 @@ export function getUndecidedResult(values: ResultFormValues): MatchResult | null
 
 /** Tells whether the third set has text, or the games of the first two make it one set all. */
 export function isThirdSetNeeded(format: MatchFormat, inputs: SetScoreInput[]): boolean {
-  const hasText = inputs.slice(SETS_TO_WIN).some(({ us, them }) => us !== '' || them !== '');
-  const games = inputs.slice(0, SETS_TO_WIN).map(({ us, them }) => ({ us, them }));
+  const hasText = inputs.slice(THIRD_SET_INDEX).some(({ us, them }) => us !== '' || them !== '');
+  const games = inputs.slice(0, THIRD_SET_INDEX).map(({ us, them }) => ({ us, them }));
   const parsed = parseSetScores(format, games);
   const setsWon = countSetsWon(parsed.isValid ? parsed.matchSets.sets : []);
   return hasText || (setsWon.us === 1 && setsWon.them === 1);

@@ -2,6 +2,7 @@ import type { DeuceRule, MatchFormat, SetScore, Team, TeamCounts } from './types
 
 export const SETS_TO_WIN = 2;
 export const SET_INDEXES = [0, 1, 2];
+export const THIRD_SET_INDEX = 2;
 export const GAMES_TO_WIN = 6;
 export const TIE_BREAK_POINTS_TO_WIN = 7;
 export const SUPER_TIE_BREAK_POINTS_TO_WIN = 10;
@@ -72,7 +73,7 @@ export function isOneGameFromSet({ games, isTieBreak }: Score, team: Team): bool
 
 /** Tells whether `format` replaces the set at `setIndex` with a super tie-break. */
 export function isSuperTieBreakAt(format: MatchFormat, setIndex: number): boolean {
-  return format.finalSetFormat === 'superTieBreak' && setIndex === SETS_TO_WIN;
+  return format.finalSetFormat === 'superTieBreak' && setIndex === THIRD_SET_INDEX;
 }
 
 export function getOtherTeam(team: Team): Team {

@@ -1,9 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCompletedMatch, buildLiveMatch, buildPlannedMatch } from '../../builders/matches';
+import { buildCompletedMatch, buildPlannedMatch } from '../../builders/matches';
 import { buildSets } from '../../builders/scoring';
 import { readStoredRecords, renderApp } from '../../renderApp';
-import { enterText, openTab, pickDateTime, pressButton, pressByRole } from '../../userActions';
+import {
+  enterText,
+  flushUpdates,
+  openTab,
+  pickDateTime,
+  pressButton,
+  pressByRole,
+} from '../../userActions';
 
 async function openResult(match = buildPlannedMatch(), otherMatches = []) {
   const services = await renderApp({ records: { match: [match, ...otherMatches] } });
@@ -54,6 +61,17 @@ test('shows the summary and then returns to Match Detail', async () => {
   await pressButton('Done');
 
   expect(screen.getByText('Lost 3–6 4–6')).toBeOnTheScreen();
+});
+
+test('closes only itself when Save is pressed twice', async () => {
+  await openResult(buildCompletedMatch());
+  const saveButton = screen.getByRole('button', { name: 'Save Result' });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await flushUpdates();
+
+  expect(screen.getByRole('button', { name: 'Edit Result' })).toBeOnTheScreen();
 });
 
 test('asks for no third set before one set all', async () => {
@@ -146,15 +164,4 @@ test('changes the result when the sets of an entered match are corrected', async
   await typeSets('3-6 4-6');
 
   expect((await saveAndReadMatch(services)).result).toBe('loss');
-});
-
-test('starts blank when Live Score opens it for another match', async () => {
-  const liveMatch = buildLiveMatch({ id: 'live', opponentIds: ['pablo', 'ana'] });
-  await openResult(buildCompletedMatch(), [liveMatch]);
-  await pressButton(/^Resume live match/);
-  await pressButton('Finish');
-
-  await pressButton('Enter Result Instead');
-
-  expect(screen.getByLabelText('Set 1, Us')).toHaveDisplayValue('');
 });

@@ -27,7 +27,7 @@ import { useTabNavigation, type TabScreenProps } from '../../../navigation/types
 import { useServices } from '../../../services/ServicesContext';
 import { useBooking } from '../../../stores/bookings';
 import { saveMatch } from '../../../stores/matchActions';
-import { useRecord, useStores } from '../../../stores/StoresContext';
+import { useRecord, useRecords, useStores } from '../../../stores/StoresContext';
 import { FormErrorNotice } from '../FormErrorNotice';
 import { ResultField } from '../ResultField';
 import { StartTimeFields } from '../StartTimeFields';
@@ -52,16 +52,17 @@ function MatchEditor({ match, booking }: MatchEditorProps): ReactNode {
   const navigation = useTabNavigation();
   const { clock, createId } = useServices();
   const stores = useStores();
+  const mates = useRecords('mate');
   const now = useCurrentMinute();
   const status = match?.status ?? 'planned';
   const [matchId] = useState(() => match?.id ?? createId());
-  const [defaultValues] = useState(() =>
-    match
-      ? toMatchFormValues(match, stores.mate.getAll())
-      : createMatchFormValues(stores.match.getAll(), stores.mate.getAll(), booking, now),
+  const [newMatchValues] = useState(() =>
+    createMatchFormValues(stores.match.getAll(), mates, booking, now),
   );
   const { control, formState, handleSubmit } = useForm({
-    defaultValues,
+    // Unedited fields follow the record, which Live Score or another tab can change.
+    values: match ? toMatchFormValues(match, mates) : newMatchValues,
+    resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(createMatchFormSchema(status, clock.getNow)),
   });
   const { field: startAt } = useController({ control, name: 'startAt' });

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { endOfDay } from 'date-fns';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -16,7 +16,7 @@ import {
 } from '../../../domain/matches/resultForm';
 import type { Match } from '../../../domain/matches/types';
 import { useCurrentMinute } from '../../../hooks/useClock';
-import { useLeaveGuard } from '../../../hooks/useUnsavedChanges';
+import { useCloseEditor } from '../../../hooks/useCloseEditor';
 import { useTabNavigation, type TabScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import { saveResult } from '../../../stores/matchActions';
@@ -47,9 +47,12 @@ function ResultEditor({ match }: { match: Match }): ReactNode {
   const { clock } = useServices();
   const stores = useStores();
   const now = useCurrentMinute();
+  const [openedAt] = useState(now);
   const isFirstEntry = match.status === 'planned';
   const { control, formState, handleSubmit } = useForm({
-    defaultValues: toResultFormValues(match, now),
+    // Unedited fields follow the record, which another tab can change.
+    values: toResultFormValues(match, openedAt),
+    resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(createResultFormSchema(clock.getNow)),
   });
   const { field: startAt } = useController({ control, name: 'startAt' });
@@ -57,13 +60,12 @@ function ResultEditor({ match }: { match: Match }): ReactNode {
   const { field: sets } = useController({ control, name: 'sets' });
   const { field: chosenResult } = useController({ control, name: 'chosenResult' });
   const undecidedResult = useWatch({ control, compute: getUndecidedResult });
-  const { allowLeaving } = useLeaveGuard(formState.isDirty);
+  const closeEditor = useCloseEditor(formState.isDirty);
 
   function saveForm(enteredResult: EnteredResult): void {
     saveResult(stores, match, enteredResult);
     Keyboard.dismiss();
-    allowLeaving();
-    navigation.goBack();
+    closeEditor();
     if (isFirstEntry) navigation.navigate('MatchSummary', { matchId: match.id });
   }
 

@@ -13,7 +13,7 @@ import {
 } from '../../../domain/matches/resultForm';
 import type { Match } from '../../../domain/matches/types';
 import { acceptsTieBreakInput, type SetScoreInput } from '../../../domain/scoring/parseSetScores';
-import { isSuperTieBreakAt, SETS_TO_WIN } from '../../../domain/scoring/score';
+import { isSuperTieBreakAt, THIRD_SET_INDEX } from '../../../domain/scoring/score';
 import { TEAMS, type MatchFormat } from '../../../domain/scoring/types';
 import { TEAM_LABELS } from '../../../format/matchLabels';
 import { useTeamNames } from '../../../hooks/useTeamNames';
@@ -34,7 +34,7 @@ type SetScoresCardProps = Pick<ResultFormValues, 'format' | 'sets'> & {
 export function SetScoresCard(props: SetScoresCardProps): ReactNode {
   const { match, format, sets, getErrorMessage, onChange, onFormatChange } = props;
   const firstInputsRef = useRef<(TextInput | null)[]>([]);
-  const visibleSets = isThirdSetNeeded(format, sets) ? sets : sets.slice(0, SETS_TO_WIN);
+  const visibleSets = isThirdSetNeeded(format, sets) ? sets : sets.slice(0, THIRD_SET_INDEX);
 
   function updateSet(setIndex: number, changes: Partial<SetScoreInput>): SetInputs {
     return sets.map((set, index) => (index === setIndex ? { ...set, ...changes } : set));
@@ -50,7 +50,7 @@ export function SetScoresCard(props: SetScoresCardProps): ReactNode {
       <TeamHeadings match={match} />
       {visibleSets.map((set, setIndex) => {
         const title = `Set ${setIndex + 1}`;
-        const isThirdSet = setIndex === SETS_TO_WIN;
+        const isThirdSet = setIndex === THIRD_SET_INDEX;
         const isSuperTieBreak = isSuperTieBreakAt(format, setIndex);
         const errorMessage = getErrorMessage(setIndex);
         return (
@@ -67,7 +67,7 @@ export function SetScoresCard(props: SetScoresCardProps): ReactNode {
               counts={set}
               isTieBreak={isSuperTieBreak}
               hasError={errorMessage !== undefined}
-              autoFocus={match.status === 'planned' && (setIndex === 0 || isThirdSet)}
+              autoFocus={set.us === '' && (setIndex === 0 || isThirdSet)}
               firstInputRef={(input) => {
                 firstInputsRef.current[setIndex] = input;
               }}
