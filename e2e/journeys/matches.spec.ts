@@ -1,7 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
 import { getVisibleText, openApp, openTab, pressButton, pressByRole, test } from '../support/app';
-import { choosePlayers, getPointButton, saveNewMatch, scorePoints } from '../support/matches';
+import {
+  choosePlayers,
+  failStorageWrites,
+  getPointButton,
+  saveNewMatch,
+  scorePoints,
+} from '../support/matches';
 import { completeOnboarding } from '../support/onboarding';
 
 async function createFirstMatch(page: Page) {
@@ -65,6 +71,15 @@ test('a result is typed as digits alone', async ({ page }) => {
   await expect(getVisibleText(page, 'Won 6–3 3–6 [10–8]')).toBeVisible();
 });
 
+test('the point buttons take the free height of Live Score', async ({ page }) => {
+  await openApp(page, { scenario: 'newPlayer' });
+  await createFirstMatch(page);
+
+  await pressButton(page, 'Start Scoring');
+
+  expect((await getPointButton(page, 'Us').boundingBox())?.height).toBeGreaterThan(300);
+});
+
 test('on a small phone, Live Score fits and its point buttons never move', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp(page, { scenario: 'newPlayer' });
@@ -81,6 +96,7 @@ test('on a small phone, Live Score fits and its point buttons never move', async
   for (const runStep of steps) {
     await runStep();
     expect(await getPointButton(page, 'Us').boundingBox()).toEqual(initialBox);
+    await expect(page.getByRole('checkbox', { name: 'Error' })).toBeInViewport({ ratio: 1 });
     await expect(page.getByRole('button', { name: 'Undo' })).toBeInViewport({ ratio: 1 });
   }
 });
@@ -91,16 +107,14 @@ test('on a small phone, Live Score stays usable below a failed write', async ({ 
   await completeOnboarding(page, 'Marta');
   await createFirstMatch(page);
   await pressButton(page, 'Start Scoring');
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new Error('Quota exceeded');
-    };
-  });
+  await failStorageWrites(page);
 
   await scorePoints(page, 'u');
 
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await expect(page.getByLabel('Marta & Leo, 0')).toBeInViewport({ ratio: 1 });
   await expect(getPointButton(page, 'Us')).toBeInViewport({ ratio: 1 });
+  await expect(getPointButton(page, 'Them')).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('button', { name: 'Undo' })).toBeInViewport({ ratio: 1 });
   expect((await getPointButton(page, 'Us').boundingBox())?.height).toBeGreaterThanOrEqual(128);
 });

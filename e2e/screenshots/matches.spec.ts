@@ -2,7 +2,14 @@ import type { Page } from '@playwright/test';
 
 import { openApp, openTab, pressButton, pressByRole, test } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { saveNewMatch, scorePoints, typeSetScores } from '../support/matches';
+import {
+  choosePlayers,
+  failStorageWrites,
+  saveNewMatch,
+  scorePoints,
+  typeSetScores,
+} from '../support/matches';
+import { completeOnboarding } from '../support/onboarding';
 
 test('first match, entered by result', async ({ page }) => {
   await openApp(page, { scenario: 'newPlayer' });
@@ -95,4 +102,36 @@ test('live match with long names', async ({ page }) => {
   await pressButton(page, 'See Match Details');
   await pressButton(page, 'Edit Match');
   await captureScreen(page, 'matches-long-editor', 2);
+});
+
+test('overdue match, filtered out and then deleted in another tab', async ({ page }) => {
+  await openApp(page, { scenario: 'newPlayer' });
+  await pressButton(page, 'New Match');
+  await choosePlayers(page, { opponents: ['Ana', 'Pablo'] });
+  await page.getByLabel('Date').fill('2026-03-14');
+  await pressButton(page, 'Save Match');
+  await openTab(page, 'Matches');
+  await captureScreen(page, 'matches-history-overdue', 1);
+  await pressByRole(page, 'radio', 'Won');
+  await captureScreen(page, 'matches-history-filtered', 1);
+  await pressButton(page, 'Show All Matches');
+  await pressButton(page, /Ana & Pablo/);
+  await pressButton(page, 'Delete Match');
+  await openTab(page, 'Home');
+  await captureScreen(page, 'matches-deleted', 1);
+});
+
+test('storage failures', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('match/truncated', '{"id"'));
+  await openApp(page);
+  await completeOnboarding(page, 'Marta');
+  await openTab(page, 'Matches');
+  await captureScreen(page, 'matches-unreadable-record', 1);
+  await pressButton(page, 'New Match');
+  await saveNewMatch(page, { opponents: ['Ana', 'Pablo'] });
+  await pressButton(page, 'Start Scoring');
+  await failStorageWrites(page);
+  await pressButton(page, 'First serve: Us');
+  await scorePoints(page, 'utu');
+  await captureScreen(page, 'matches-live-failed-write', 1);
 });

@@ -43,3 +43,12 @@ export async function typeSetScores(page: Page, setsText: string) {
     await page.getByRole('textbox', { name: `Set ${index + 1}, Them` }).fill(them);
   }
 }
+
+/** Makes every later write fail. A scenario is stored in memory and is not affected. */
+export async function failStorageWrites(page: Page) {
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Quota exceeded');
+    };
+  });
+}

@@ -69,7 +69,7 @@ function LiveScore(openMatch: OpenMatch): ReactNode {
           isCompact={isCompact}
         />
         <AnnouncementLine {...openMatch} />
-        <PointButtons match={match} score={score} isCompact={isCompact} />
+        <PointButtons match={match} score={score} />
         {isShotRowVisible && <ShotTagsCard log={log} isCompact={isCompact} />}
       </ScrollView>
     </Screen>

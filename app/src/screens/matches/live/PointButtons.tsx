@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
@@ -18,27 +18,22 @@ import { useTheme } from '../../../theme/ThemeContext';
 import { radius, spacing } from '../../../theme/tokens';
 
 const MIN_HEIGHT = 128;
+const MIN_HEIGHT_WITH_NAMES = 200;
 const MAX_FONT_SCALE = 1.2;
-const MIN_FIGURE_SIZE = 28;
-const INITIAL_FIGURE_SIZE = 72;
+const UNMEASURED_SIZE = { width: 288, height: MIN_HEIGHT_WITH_NAMES };
 /** The largest font size, relative to both buttons together, at which `AD` still fits. */
 const FIGURE_SIZE_RATIOS = { width: 0.28, height: 0.42 };
 
-type PointButtonsProps = { match: Match; score: Score; isCompact: boolean };
+type PointButtonsProps = { match: Match; score: Score };
 
 /** The two tap areas. Once the match is decided they are disabled and show the sets won. */
-export function PointButtons({ match, score, isCompact }: PointButtonsProps): ReactNode {
+export function PointButtons({ match, score }: PointButtonsProps): ReactNode {
   const { colors } = useTheme();
   const { haptics } = useServices();
   const { liveMatch } = useStores();
   const names = useTeamNames(match);
-  const [figureSize, setFigureSize] = useState(INITIAL_FIGURE_SIZE);
-
-  function fitFigure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const { width, height } = FIGURE_SIZE_RATIOS;
-    const fittingSize = Math.min(layout.width * width, layout.height * height);
-    setFigureSize(Math.max(MIN_FIGURE_SIZE, fittingSize));
-  }
+  const [{ width, height }, setSize] = useState(UNMEASURED_SIZE);
+  const figureSize = Math.min(width * FIGURE_SIZE_RATIOS.width, height * FIGURE_SIZE_RATIOS.height);
 
   function scorePoint(team: Team): void {
     liveMatch.scorePoint(team);
@@ -47,7 +42,11 @@ export function PointButtons({ match, score, isCompact }: PointButtonsProps): Re
   }
 
   return (
-    <Row align="stretch" onLayout={fitFigure} style={styles.row}>
+    <Row
+      align="stretch"
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      style={styles.row}
+    >
       {TEAMS.map((team) => {
         const color = TEAM_COLORS[team];
         const figure = getFigure(score, team);
@@ -73,7 +72,7 @@ export function PointButtons({ match, score, isCompact }: PointButtonsProps): Re
               >
                 {TEAM_LABELS[team]}
               </AppText>
-              {!isCompact && (
+              {height >= MIN_HEIGHT_WITH_NAMES && (
                 <AppText variant="caption" color="secondaryText" align="center" numberOfLines={1}>
                   {names[team]}
                 </AppText>
@@ -105,12 +104,14 @@ function getFigure(score: Score, team: Team): string {
 }
 
 function getStatus(score: Score, team: Team): { label: string; icon: IconName } | null {
-  if (score.matchWinner)
+  if (score.matchWinner) {
     return score.matchWinner === team ? { label: 'Won', icon: 'trophy' } : null;
+  }
   return score.servingTeam === team ? { label: 'Serving', icon: 'tennisball' } : null;
 }
 
 const styles = StyleSheet.create({
+  // With `minHeight`, the figure would keep the row from shrinking again.
   row: { height: MIN_HEIGHT, flexGrow: 1 },
   button: {
     flex: 1,
