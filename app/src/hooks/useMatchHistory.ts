@@ -12,7 +12,7 @@ export function useMatchHistory(): readonly Match[] {
   const matches = useRecords('match');
   const isFocused = useIsFocused();
   const { liveMatch } = useStores();
-  // The winning point mounts the analysis of Match Detail behind Live Score.
+  // A caller that mounts behind Live Score, as Match Detail's analysis does, starts with no matches.
   const [lastFocusedMatches, setLastFocusedMatches] = useState(() =>
     isFocused || liveMatch.getState().matchId === null ? matches : [],
   );

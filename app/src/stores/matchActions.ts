@@ -1,11 +1,9 @@
+import { applyFormatLock, getFormatLock, type FormatLock } from '../domain/matches/formatLock';
 import {
   applyChosenResult,
   applyEnteredResult,
-  applyFormatLock,
   editMatch,
-  getFormatLock,
   type EnteredResult,
-  type FormatLock,
   type MatchChanges,
 } from '../domain/matches/matchEditing';
 import type { MatchForm } from '../domain/matches/matchForm';

@@ -12,10 +12,9 @@ import { useTabNavigation } from '../../navigation/types';
 import { GUTTER } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { IconCircle } from '../IconCircle';
 import { Column, Row } from '../Layout';
 import { Pill } from '../Pill';
-import { ResultBadge } from './ResultBadge';
+import { MatchSymbol } from './MatchSymbol';
 
 type MatchProps = { match: Match };
 
@@ -31,7 +30,7 @@ export const MatchCard = memo(function MatchCard({ match }: MatchProps): ReactNo
       style={styles.card}
     >
       <Row gap={GUTTER}>
-        <StatusSymbol match={match} />
+        <MatchSymbol match={match} />
         <Column fill gap={0}>
           <Row wrap justify="space-between" style={styles.headline}>
             <AppText variant="bodyStrong" numberOfLines={2}>
@@ -48,19 +47,6 @@ export const MatchCard = memo(function MatchCard({ match }: MatchProps): ReactNo
     </Card>
   );
 });
-
-function StatusSymbol({ match }: MatchProps): ReactNode {
-  switch (match.status) {
-    case 'completed':
-      return <ResultBadge result={match.result} />;
-    case 'planned':
-      return <IconCircle name="calendar-outline" />;
-    case 'live':
-      return <IconCircle name="tennisball" />;
-    case 'abandoned':
-      return <IconCircle name="close" color="danger" />;
-  }
-}
 
 function StatusText({ match }: MatchProps): ReactNode {
   const { formatTime } = useTimeFormat();

@@ -1,8 +1,7 @@
 import { maxBy } from 'es-toolkit';
 
 import type { Mate } from '../players/types';
-import { listPlayedSets } from '../scoring/matchSets';
-import { getMatchWinner, SETS_TO_WIN } from '../scoring/score';
+import { getMatchWinner } from '../scoring/score';
 import type { MatchFormat } from '../scoring/types';
 import { completeMatch, getMateLevel, getStartDate } from './lifecycle';
 import type { CompletedMatch, Match, MatchDetails, MatchResult } from './types';
@@ -15,9 +14,6 @@ export type EnteredResult = Pick<
   CompletedMatch,
   'startAt' | 'format' | 'sets' | 'unfinishedSet' | 'result'
 >;
-
-/** The part of a match's format that can no longer change. */
-export type FormatLock = 'none' | 'finalSet' | 'all';
 
 /** Returns the format and the partner of the match that was created last. */
 export function getMatchDefaults(
@@ -42,24 +38,6 @@ export function isFinishedEarly(match: Match): match is CompletedMatch {
 
 export function applyChosenResult(match: Match, result: MatchResult | null): Match {
   return result && isFinishedEarly(match) ? { ...match, result } : match;
-}
-
-/** `hasLivePoints` is read only for a live match, whose points are in its log. */
-export function getFormatLock(match: Match, hasLivePoints: boolean): FormatLock {
-  if (match.status === 'planned' || (match.status === 'live' && !hasLivePoints)) return 'none';
-  if (!isResultOnly(match)) return 'all';
-  return listPlayedSets(match).length > SETS_TO_WIN ? 'finalSet' : 'none';
-}
-
-/** Returns `requestedFormat` with the locked part of `currentFormat` kept. */
-export function applyFormatLock(
-  currentFormat: MatchFormat,
-  requestedFormat: MatchFormat,
-  lock: FormatLock,
-): MatchFormat {
-  if (lock === 'none') return requestedFormat;
-  if (lock === 'all') return currentFormat;
-  return { ...requestedFormat, finalSetFormat: currentFormat.finalSetFormat };
 }
 
 export function editMatch(match: Match, changes: MatchChanges, mates: readonly Mate[]): Match {

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
-import { IconCircle } from '../../../components/IconCircle';
 import { Column, Row } from '../../../components/Layout';
-import { ResultBadge } from '../../../components/match/ResultBadge';
+import { MatchSymbol } from '../../../components/match/MatchSymbol';
 import { Scoreboard } from '../../../components/match/Scoreboard';
 import { getMatchDate } from '../../../domain/matches/lifecycle';
 import type { LiveMatch, Match, MatchSets } from '../../../domain/matches/types';
@@ -19,32 +18,21 @@ import { useTeamNames } from '../../../hooks/useTeamNames';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { GUTTER } from '../../../theme/tokens';
 
-const SYMBOL_SIZE = 44;
 const NO_SETS: MatchSets = { sets: [], unfinishedSet: null };
 
 /** The headline and the scoreboard. */
 export function MatchOverview({ match }: { match: Match }): ReactNode {
   switch (match.status) {
     case 'planned':
-      return (
-        <ScoreOverview match={match} matchSets={NO_SETS} label="Planned">
-          <IconCircle name="calendar-outline" size={SYMBOL_SIZE} />
-        </ScoreOverview>
-      );
+      return <ScoreOverview match={match} matchSets={NO_SETS} label="Planned" />;
     case 'live':
       return <LiveOverview match={match} />;
     case 'completed':
-      return (
-        <ScoreOverview match={match} matchSets={match} label={RESULT_LABELS[match.result]}>
-          <ResultBadge result={match.result} size={SYMBOL_SIZE} />
-        </ScoreOverview>
-      );
+      return <ScoreOverview match={match} matchSets={match} label={RESULT_LABELS[match.result]} />;
     case 'abandoned':
       return (
         <>
-          <ScoreOverview match={match} matchSets={match} label="Abandoned">
-            <IconCircle name="close" color="danger" size={SYMBOL_SIZE} />
-          </ScoreOverview>
+          <ScoreOverview match={match} matchSets={match} label="Abandoned" />
           <Banner message="This match does not count in your statistics, streak or badges." />
         </>
       );
@@ -56,29 +44,19 @@ function LiveOverview({ match }: { match: LiveMatch }): ReactNode {
   const matchSets =
     logState.status === 'loaded' ? getMatchSets(replayLog(match.format, logState.log)) : NO_SETS;
 
-  return (
-    <ScoreOverview match={match} matchSets={matchSets} label="Live">
-      <IconCircle name="tennisball" size={SYMBOL_SIZE} />
-    </ScoreOverview>
-  );
+  return <ScoreOverview match={match} matchSets={matchSets} label="Live" />;
 }
 
-type ScoreOverviewProps = {
-  match: Match;
-  matchSets: MatchSets;
-  label: string;
-  /** The symbol beside the headline. */
-  children: ReactNode;
-};
+type ScoreOverviewProps = { match: Match; matchSets: MatchSets; label: string };
 
-function ScoreOverview({ match, matchSets, label, children }: ScoreOverviewProps): ReactNode {
+function ScoreOverview({ match, matchSets, label }: ScoreOverviewProps): ReactNode {
   const names = useTeamNames(match);
   const caption = useMatchCaption(match);
 
   return (
     <>
       <Row gap={GUTTER}>
-        {children}
+        <MatchSymbol match={match} size={44} />
         <Column fill gap={0}>
           <AppText role="heading" variant="title">
             {`${label} ${formatMatchScore(matchSets)}`.trim()}
@@ -99,8 +77,9 @@ function useMatchCaption(match: Match): string {
   const day = formatDay(getMatchDate(match), today);
   const type = MATCH_TYPE_LABELS[match.type];
 
-  if (match.status !== 'completed')
+  if (match.status !== 'completed') {
     return `${day} · ${formatTime(new Date(match.startAt))} · ${type}`;
+  }
   const durationMs = match.summary?.durationMs;
   return durationMs ? `${day} · ${type} · ${formatDuration(durationMs)}` : `${day} · ${type}`;
 }

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { SegmentedField } from '../../../components/form/SegmentedField';
 import { createOptions } from '../../../components/option';
-import type { FormatLock } from '../../../domain/matches/matchEditing';
+import type { FormatLock } from '../../../domain/matches/formatLock';
 import type { Match } from '../../../domain/matches/types';
 import {
   DEUCE_RULES,
