@@ -1,6 +1,7 @@
 import { buildLiveMatch } from '../../test/builders/matches';
 import { buildDefaultMates } from '../../test/builders/players';
 import { buildJournalEntry } from '../../test/builders/progress';
+import { buildReminder } from '../../test/builders/reminders';
 import { buildFormat, buildLog } from '../../test/builders/scoring';
 import { createSeededStorage } from '../../test/fakes/memoryStorage';
 import { toMatchFormValues } from '../domain/matches/matchForm';
@@ -9,20 +10,9 @@ import { deleteMatch, saveMatch } from './matchActions';
 
 const NOW = new Date('2027-01-07T20:00:00Z');
 
-const REMINDER = {
-  kind: 'match',
-  fireAt: NOW.toISOString(),
-  repeat: 'none',
-  leadMin: 60,
-  bookingId: null,
-};
-
 const LINKED_RECORDS = {
   matchChecklist: [{ id: 'match-1', checkedItemIds: ['racket'] }],
-  reminder: [
-    { ...REMINDER, id: 'linked', matchId: 'match-1' },
-    { ...REMINDER, id: 'other', matchId: null },
-  ],
+  reminder: [buildReminder({ id: 'linked', matchId: 'match-1' }), buildReminder({ id: 'other' })],
   journalEntry: [buildJournalEntry({ id: 'entry', matchId: 'match-1' })],
 };
 

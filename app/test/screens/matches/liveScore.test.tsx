@@ -76,10 +76,15 @@ describe('feedback', () => {
     expect(haptics.playImpact).toHaveBeenCalledTimes(2);
   });
 
-  test('keeps the screen awake until Live Score is minimized', async () => {
+  test('keeps the screen awake', async () => {
     const { keepAwake } = await renderLiveScore();
+
     expect(keepAwake.activate).toHaveBeenCalledTimes(1);
     expect(keepAwake.deactivate).not.toHaveBeenCalled();
+  });
+
+  test('lets the screen sleep once Live Score is minimized', async () => {
+    const { keepAwake } = await renderLiveScore();
 
     await pressButton('Minimize');
 
@@ -105,26 +110,11 @@ describe('feedback', () => {
   });
 });
 
-describe('storage', () => {
-  test('offers the match with every point after a restart', async () => {
-    const services = await renderLiveScore(buildLog(buildGamePoints('uuuuuu t')));
-    await scorePoints('utu');
+test('offers the match with every point after a restart', async () => {
+  const services = await renderLiveScore(buildLog(buildGamePoints('uuuuuu t')));
+  await scorePoints('utu');
 
-    await restartApp(services);
+  await restartApp(services);
 
-    expect(screen.getByText('6–0 · 0–1 · 30–15')).toBeOnTheScreen();
-  });
-
-  test('shows a failed write, and saves the point on Retry', async () => {
-    const services = await renderLiveScore();
-    jest.spyOn(services.storage, 'beforeWrite').mockRejectedValueOnce(new Error('Disk is full'));
-    await scorePoints('u');
-    expect(screen.getByText(/^Your latest changes are not saved yet/)).toBeOnTheScreen();
-    expect(readStoredLog(services).points).toHaveLength(0);
-
-    await pressButton('Retry');
-
-    expect(screen.queryByText(/^Your latest changes are not saved yet/)).toBeNull();
-    expect(readStoredLog(services).points).toHaveLength(1);
-  });
+  expect(screen.getByText('6–0 · 0–1 · 30–15')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { abandonMatch } from '../../../src/domain/matches/lifecycle';
 import { buildBooking, buildBookingRecords } from '../../builders/bookings';
 import { buildCompletedMatch, buildLiveMatch, buildPlannedMatch } from '../../builders/matches';
+import { buildReminder } from '../../builders/reminders';
 import { buildFormat, buildGamePoints, buildLog } from '../../builders/scoring';
 import { readStoredRecords } from '../../renderApp';
 import { pressButton } from '../../userActions';
@@ -14,15 +15,6 @@ describe('a planned match', () => {
   const booking = buildBooking();
   const match = buildPlannedMatch({ startAt: SATURDAY_MORNING });
   const bookedMatch = { ...match, bookingId: booking.id };
-  const reminder = {
-    id: 'reminder-1',
-    kind: 'match',
-    fireAt: SATURDAY_MORNING,
-    repeat: 'none',
-    leadMin: 60,
-    bookingId: null,
-    matchId: null,
-  };
 
   test('shows when it starts', async () => {
     await renderMatchDetail({ match: [match] });
@@ -58,13 +50,13 @@ describe('a planned match', () => {
     ['the match', { matchId: match.id }],
     ['its booking', { bookingId: booking.id }],
   ])('shows the reminder of %s', async (_, link) => {
-    await renderMatchDetail({ match: [bookedMatch], reminder: [{ ...reminder, ...link }] });
+    await renderMatchDetail({ match: [bookedMatch], reminder: [buildReminder(link)] });
 
     expect(screen.getByRole('button', { name: 'Reminder, Sat 9 Jan at 09:30' })).toBeOnTheScreen();
   });
 
   test('ignores a reminder that is linked to nothing', async () => {
-    await renderMatchDetail({ match: [match], reminder: [reminder] });
+    await renderMatchDetail({ match: [match], reminder: [buildReminder()] });
 
     expect(screen.getByRole('button', { name: 'Reminder, Not set' })).toBeOnTheScreen();
   });

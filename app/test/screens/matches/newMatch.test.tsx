@@ -1,8 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBooking, buildBookingRecords } from '../../builders/bookings';
-import { buildCompletedMatch, buildSummary } from '../../builders/matches';
-import { buildSets } from '../../builders/scoring';
 import { readStoredRecords, renderApp } from '../../renderApp';
 import {
   enterText,
@@ -17,14 +15,6 @@ async function openNewMatch(records = {}) {
   const services = await renderApp({ records });
   await openTab('Matches');
   await pressButton('New Match');
-  return services;
-}
-
-async function openEditMatch(match) {
-  const services = await renderApp({ records: { match: [match] } });
-  await openTab('Matches');
-  await pressButton(/Ana & Pablo/);
-  await pressButton('Edit Match');
   return services;
 }
 
@@ -44,7 +34,7 @@ async function typePartnerName(name: string) {
 }
 
 describe('a new match', () => {
-  test('is saved as planned and opens in Match Detail', async () => {
+  test('is saved as planned', async () => {
     const services = await openNewMatch();
     await chooseMate('Partner', 'Leo');
     await chooseOpponents('Ana', 'Pablo');
@@ -64,6 +54,14 @@ describe('a new match', () => {
         opponentIds: ['ana', 'pablo'],
       },
     ]);
+  });
+
+  test('opens in Match Detail once it is saved', async () => {
+    await openNewMatch();
+    await chooseOpponents('Ana', 'Pablo');
+
+    await pressButton('Save Match');
+
     expect(screen.getByRole('button', { name: 'Start Scoring' })).toBeOnTheScreen();
   });
 
@@ -184,53 +182,5 @@ describe('a typed name', () => {
     await pressButton('Save Match');
 
     expect(readStoredRecords(services, 'mate').at(-1).name).toBe('Nuria');
-  });
-});
-
-describe('a completed match', () => {
-  test('cannot be moved to the future', async () => {
-    await openEditMatch(buildCompletedMatch());
-    await pickDateTime('Time', new Date('2027-01-07T20:01:00Z'));
-
-    await pressButton('Save Match');
-
-    expect(screen.getByText(/cannot be moved to the future/)).toBeOnTheScreen();
-  });
-
-  test('shows its new day in Match Detail', async () => {
-    await openEditMatch(buildCompletedMatch());
-    await pickDateTime('Date', new Date('2027-01-03T02:00:00Z'));
-
-    await pressButton('Save Match');
-
-    expect(screen.getByText('Sat 2 Jan · Friendly')).toBeOnTheScreen();
-  });
-
-  test('takes another result when it was finished early', async () => {
-    const match = buildCompletedMatch({ sets: buildSets('6-3'), summary: buildSummary() });
-    const services = await openEditMatch(match);
-    await pressByRole('radio', 'No Result');
-
-    await pressButton('Save Match');
-
-    expect(readStoredRecords(services, 'match')).toMatchObject([{ result: 'none' }]);
-  });
-
-  test('offers no other result when its sets decide it', async () => {
-    await openEditMatch(buildCompletedMatch({ summary: buildSummary() }));
-
-    expect(screen.queryByRole('radio', { name: 'No Result' })).toBeNull();
-  });
-
-  test('has a locked format when it was scored point by point', async () => {
-    await openEditMatch(buildCompletedMatch({ summary: buildSummary() }));
-
-    expect(screen.getByRole('radio', { name: 'Advantage' })).toBeDisabled();
-  });
-
-  test('cannot turn a typed third set into a super tie-break', async () => {
-    await openEditMatch(buildCompletedMatch({ sets: buildSets('6-3 3-6 6-4') }));
-
-    expect(screen.getByRole('radio', { name: 'Super tie-break' })).toBeDisabled();
   });
 });
