@@ -46,6 +46,10 @@ test('lists the counts and accuracy of a shot type', () => {
   expect(renderText(TAGGED_REPORT)).toContain('Smash 10 15 5 75%');
 });
 
+test('gives no accuracy for a shot type without tags', () => {
+  expect(renderText(TAGGED_REPORT)).toContain('Volley 0 0 0 —');
+});
+
 test('sums the shot types', () => {
   expect(renderText(TAGGED_REPORT)).toContain('All shots 10 25 25 50%');
 });
@@ -61,13 +65,14 @@ test('gives a serve figure with its counts', () => {
   );
 });
 
-test('says how many matches the serve figures cover', () => {
-  const summary = buildSummary({ points: { wonCount: 50, totalCount: 100 } });
+test.each(['Points won on serve — —', 'Covers 5 of 5 matches, 0 with the server known.'])(
+  'reads "%s" without a first server',
+  (expectedText) => {
+    const summary = buildSummary({ points: { wonCount: 50, totalCount: 100 } });
 
-  expect(renderText(buildSkillReport('WWWWW', { summary }))).toContain(
-    'Covers 5 of 5 matches, 0 with the server known.',
-  );
-});
+    expect(renderText(buildSkillReport('WWWWW', { summary }))).toContain(expectedText);
+  },
+);
 
 test('gives a drill for each of the two weakest shots', () => {
   expect(renderText(TAGGED_REPORT)).toMatch(
@@ -77,8 +82,8 @@ test('gives a drill for each of the two weakest shots', () => {
 
 test.each([
   'Accuracy Not measured',
-  'Smash 0 0 0 —',
-  'Points won on serve — —',
+  'No shots were tagged in these matches.',
+  'None of these matches was scored point by point.',
   'Naming the two weakest shots needs 10 more winners or errors.',
 ])('reads "%s" without points or tags', (expectedText) => {
   expect(renderText(RESULT_ONLY_REPORT)).toContain(expectedText);

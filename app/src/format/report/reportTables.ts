@@ -6,11 +6,13 @@ import { SHOT_TYPE_LABELS } from '../shotLabels';
 import { formatCoverage, formatWinCount } from '../statsLabels';
 
 export function renderShotTable({ shotTypes }: SkillReport): string {
+  const totals = sumShotCounts(shotTypes);
+  if (totals.shotCount === 0) return '<p>No shots were tagged in these matches.</p>';
   return renderTable(
     ['Shot', 'In play', 'Winners', 'Errors', 'Accuracy'],
     [
       ...shotTypes.map((stats) => formatShotRow(SHOT_TYPE_LABELS[stats.type], stats)),
-      formatShotRow('All shots', sumShotCounts(shotTypes)),
+      formatShotRow('All shots', totals),
     ],
     'Accuracy is winners out of winners and errors.',
   );
@@ -18,6 +20,7 @@ export function renderShotTable({ shotTypes }: SkillReport): string {
 
 export function renderPointTable({ pointStats, shotPatterns }: SkillReport): string {
   const { matchCount, scoredMatchCount, serveMatchCount } = pointStats;
+  if (scoredMatchCount === 0) return '<p>None of these matches was scored point by point.</p>';
   const serveCoverage =
     serveMatchCount < scoredMatchCount ? `, ${serveMatchCount} with the server known` : '';
   return renderTable(

@@ -5,6 +5,7 @@ import { LoadingState } from '../../../components/LoadingState';
 import { TipCard } from '../../../components/TipCard';
 import type { CompletedMatch } from '../../../domain/matches/types';
 import type { MatchSummary } from '../../../domain/statistics/matchSummary';
+import { hasPoints } from '../../../domain/statistics/pointStats';
 import { useMatchFlow } from '../../../hooks/useMatchFlow';
 import { GamesCard } from './GamesCard';
 import { MatchShotsCard } from './MatchShotsCard';
@@ -16,7 +17,7 @@ const UNREADABLE_LOG_MESSAGE =
 
 export function MatchAnalysis({ match }: { match: CompletedMatch }): ReactNode {
   const { summary } = match;
-  if (summary && summary.points.totalCount > 0) {
+  if (summary && hasPoints(match)) {
     return <PointAnalysis match={match} summary={summary} />;
   }
   return (
