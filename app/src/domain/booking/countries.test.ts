@@ -1,8 +1,11 @@
 import { searchCountries } from './countries';
 
-test.each(['Spain', ' SPAIN ', 'España', 'espana'])('finds Spain for "%s"', (searchText) => {
-  expect(searchCountries(searchText)).toMatchObject([{ code: 'ES' }]);
-});
+test.each(['Spain', ' SPAIN ', 'España', 'espana', 'espa'])(
+  'finds Spain for "%s"',
+  (searchText) => {
+    expect(searchCountries(searchText)).toMatchObject([{ code: 'ES' }]);
+  },
+);
 
 test.each([
   ['UK', 'GB'],

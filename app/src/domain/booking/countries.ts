@@ -1,5 +1,5 @@
 import { getCountryDataList } from 'countries-list';
-import { sortBy, union } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 
 import { normalizeSearchText } from '../normalizeText';
 
@@ -24,11 +24,11 @@ export function findCountryName(countryCode: string): string | undefined {
  */
 export function searchCountries(searchText: string): Country[] {
   const normalizedText = normalizeSearchText(searchText);
-  return union(
-    COUNTRIES.filter(({ searchNames }) => searchNames.includes(normalizedText)),
-    COUNTRIES.filter(({ name }) => normalizeSearchText(name).startsWith(normalizedText)),
-    COUNTRIES.filter(({ searchNames }) =>
+  return uniq([
+    ...COUNTRIES.filter(({ searchNames }) => searchNames.includes(normalizedText)),
+    ...COUNTRIES.filter(({ name }) => normalizeSearchText(name).startsWith(normalizedText)),
+    ...COUNTRIES.filter(({ searchNames }) =>
       searchNames.some((name) => name.includes(normalizedText)),
     ),
-  );
+  ]);
 }

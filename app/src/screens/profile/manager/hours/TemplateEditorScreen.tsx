@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ManagedClub, SlotTemplate } from '@tanteo/contract';
+import type { ManagedClub } from '@tanteo/contract';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
