@@ -53,14 +53,16 @@ function FirstServeQuestion({ hasPoints }: { hasPoints: boolean }): ReactNode {
       <AppText color="secondaryText" numberOfLines={1} adjustsFontSizeToFit>
         {hasPoints ? 'Who served first?' : 'Who serves first?'}
       </AppText>
-      {TEAMS.map((team) => (
-        <Chip
-          key={team}
-          label={TEAM_LABELS[team]}
-          accessibilityLabel={`First serve: ${TEAM_LABELS[team]}`}
-          onPress={() => liveMatch.editLog((log) => setFirstServingTeam(log, team))}
-        />
-      ))}
+      <Row>
+        {TEAMS.map((team) => (
+          <Chip
+            key={team}
+            label={TEAM_LABELS[team]}
+            accessibilityLabel={`First serve: ${TEAM_LABELS[team]}`}
+            onPress={() => liveMatch.editLog((log) => setFirstServingTeam(log, team))}
+          />
+        ))}
+      </Row>
     </>
   );
 }

@@ -20,6 +20,19 @@ export function ShotPills({ shots, emptyText }: ShotPillsProps): ReactNode {
   const { liveMatch } = useStores();
   const scrollViewRef = useRef<ScrollView>(null);
 
+  if (shots.length === 0) {
+    return (
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        maxFontSizeMultiplier={1.2}
+        style={styles.fill}
+      >
+        {emptyText}
+      </AppText>
+    );
+  }
+
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -27,13 +40,8 @@ export function ShotPills({ shots, emptyText }: ShotPillsProps): ReactNode {
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
       contentContainerStyle={styles.content}
-      style={styles.scrollView}
+      style={styles.fill}
     >
-      {shots.length === 0 && (
-        <AppText variant="caption" color="secondaryText">
-          {emptyText}
-        </AppText>
-      )}
       {shots.map(({ shotIndex, type, outcome }) => {
         const typeLabel = SHOT_TYPE_LABELS[type];
         const label = outcome === 'inPlay' ? typeLabel : `${typeLabel} · ${outcome}`;
@@ -57,7 +65,7 @@ export function ShotPills({ shots, emptyText }: ShotPillsProps): ReactNode {
 
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
-    scrollView: { flex: 1 },
+    fill: { flex: 1 },
     content: { alignItems: 'center', gap: spacing.xs },
     target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
     pill: {
