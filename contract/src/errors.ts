@@ -9,6 +9,7 @@ export const ERROR_STATUS_CODES = {
   slot_taken: 409,
   account_owns_club: 409,
   court_has_bookings: 409,
+  time_zone_has_bookings: 409,
   recipient_manages_club: 409,
   payload_too_large: 413,
   unknown_postal_code: 422,

@@ -6,8 +6,6 @@ export type ApiErrorCode =
   | 'unreachable'
   /** A booking request failed in a way that leaves its outcome unknown. */
   | 'booking_unconfirmed'
-  /** The server's `court_has_bookings` in response to a change of time zone. */
-  | 'time_zone_has_bookings'
   /** The token store rejected a new session token. */
   | 'token_not_stored';
 

@@ -9,7 +9,6 @@ import type {
   SlotTemplate,
 } from '@tanteo/contract';
 
-import { ApiError, hasErrorCode } from '../api/apiError';
 import { useApi } from './useApi';
 import { useManagedClubQueryKey } from './useManagedClub';
 
@@ -21,12 +20,6 @@ type ManagedClubActions = {
   createBlock: (body: BlockRequest) => Promise<unknown>;
   deleteBlock: (blockId: string) => Promise<unknown>;
 };
-
-function throwProfileError(error: unknown): never {
-  throw hasErrorCode(error, 'court_has_bookings')
-    ? new ApiError('time_zone_has_bookings', String(error))
-    : error;
-}
 
 /**
  * The server replaces the lists of courts and templates whole. So a change is applied to a fresh
@@ -48,8 +41,7 @@ export function useManagedClubActions(): ManagedClubActions {
   }
 
   return {
-    updateProfile: (profile) =>
-      refreshAfter(api.updateClub(profile)).then(cacheClub, throwProfileError),
+    updateProfile: (profile) => refreshAfter(api.updateClub(profile)).then(cacheClub),
     async updateCourts(applyChange) {
       const club = await api.getManagedClub();
       const request = api.replaceCourts({ courts: applyChange(club.courts) });

@@ -28,7 +28,7 @@ function assertLocalTimesUnchanged(
   for (const { startMs } of periods) {
     if (previousClock.getOffsetMs(startMs) !== nextClock.getOffsetMs(startMs)) {
       const message = `timeZone ${nextTimeZone} would change the local time of future bookings`;
-      throw new ApiError('court_has_bookings', message);
+      throw new ApiError('time_zone_has_bookings', message);
     }
   }
 }

@@ -72,7 +72,7 @@ test('a club that is being booked cannot change its time zone', async () => {
     () => manager.send('PUT /club', LISBON_PROFILE),
   );
 
-  expect(response).toMatchObject(buildError(409, 'court_has_bookings'));
+  expect(response).toMatchObject(buildError(409, 'time_zone_has_bookings'));
 });
 
 test('a booking is checked against the time zone that its club is changing to', async () => {

@@ -24,7 +24,7 @@ describe('PUT /club', () => {
   });
 
   test.each([
-    ['Atlantic/Canary', buildError(409, 'court_has_bookings')],
+    ['Atlantic/Canary', buildError(409, 'time_zone_has_bookings')],
     ['Europe/Paris', { status: 200 }],
   ])('keeps the local time of a future booking: %s gets %j', async (timeZone, expectedResponse) => {
     const { manager, player, booking } = await setUpBooking();
