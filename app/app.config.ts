@@ -95,7 +95,8 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     'expo-asset',
     'expo-font',
-    'expo-localization',
+    // The interface is in English, so a right-to-left system language must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
   ],
   extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
 };
