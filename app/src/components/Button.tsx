@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { usePressGuard, type PressHandler } from '../hooks/usePressGuard';
 import type { ColorName, Colors } from '../theme/colors';
 import { useTheme, useThemedStyles } from '../theme/ThemeContext';
-import { GUTTER, MIN_TARGET_SIZE, radius, spacing } from '../theme/tokens';
+import { GUTTER, MAX_CONTROL_FONT_SCALE, MIN_TARGET_SIZE, radius, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -57,6 +57,7 @@ export function Button({
         variant={variant === 'primary' ? 'headline' : 'bodyStrong'}
         color={labelColor}
         align="center"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       >
         {label}
       </AppText>

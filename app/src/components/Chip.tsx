@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Colors } from '../theme/colors';
 import { useThemedStyles } from '../theme/ThemeContext';
-import { GUTTER, MIN_TARGET_SIZE, radius, spacing } from '../theme/tokens';
+import { GUTTER, MAX_CONTROL_FONT_SCALE, MIN_TARGET_SIZE, radius, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
@@ -48,7 +48,12 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {icon && <Icon name={icon} size={15} color={color} />}
-        <AppText variant="captionStrong" color={color} numberOfLines={1}>
+        <AppText
+          variant="captionStrong"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}

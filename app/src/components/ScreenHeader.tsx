@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MIN_TARGET_SIZE, spacing } from '../theme/tokens';
+import { useMeasuredWidth } from '../hooks/useMeasuredWidth';
+import { MAX_CONTROL_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -17,7 +18,14 @@ type LargeHeaderProps = {
 export function LargeHeader({ title, children }: LargeHeaderProps): ReactNode {
   return (
     <Row gap={0} style={styles.largeHeader}>
-      <AppText role="heading" variant="largeTitle" numberOfLines={1} style={styles.largeTitle}>
+      <AppText
+        role="heading"
+        variant="largeTitle"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        adjustsFontSizeToFit
+        style={styles.largeTitle}
+      >
         {title}
       </AppText>
       {children}
@@ -30,9 +38,10 @@ type ScreenHeaderProps = LargeHeaderProps & {
   leading?: ReactNode;
 };
 
-/** The header of a pushed screen. */
+/** The header of a pushed screen. The title is centred until the trailing controls need its room. */
 export function ScreenHeader({ title, leading, children }: ScreenHeaderProps): ReactNode {
   const navigation = useNavigation();
+  const { width: trailingWidth, onLayout } = useMeasuredWidth();
 
   return (
     <Row gap={0} style={styles.header}>
@@ -41,11 +50,18 @@ export function ScreenHeader({ title, leading, children }: ScreenHeaderProps): R
           <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
         )}
       </Row>
-      <AppText role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+      <AppText
+        role="heading"
+        variant="headline"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {title}
       </AppText>
-      <Row gap={0} justify="flex-end" style={styles.side}>
-        {children}
+      <Row justify="flex-end" style={[styles.side, { minWidth: trailingWidth }]}>
+        <Row gap={0} onLayout={onLayout}>
+          {children}
+        </Row>
       </Row>
     </Row>
   );

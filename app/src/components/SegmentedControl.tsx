@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Colors } from '../theme/colors';
 import { useThemedStyles } from '../theme/ThemeContext';
-import { MIN_TARGET_SIZE, radius, spacing } from '../theme/tokens';
+import { MAX_CONTROL_FONT_SCALE, MIN_TARGET_SIZE, radius, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './option';
 import { Touchable } from './Touchable';
@@ -35,6 +35,7 @@ export function SegmentedControl<Value>({
                 variant="captionStrong"
                 color={isSelected ? 'accent' : 'secondaryText'}
                 align="center"
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
               >
                 {option.label}
               </AppText>

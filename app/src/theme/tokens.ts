@@ -9,6 +9,9 @@ export const radius = { sm: 8, md: 12, lg: 16, full: 999 } as const;
 
 export const MIN_TARGET_SIZE = 44;
 
+/** Controls share a row, so their labels scale less than body text does. */
+export const MAX_CONTROL_FONT_SCALE = 1.3;
+
 export const MOTION_DURATION_MS = 220;
 
 export const textVariants = {
