@@ -59,7 +59,7 @@ export function ScreenHeader({ title, leading, children }: ScreenHeaderProps): R
         {title}
       </AppText>
       <Row justify="flex-end" style={[styles.side, { minWidth: trailingWidth }]}>
-        <Row gap={0} onLayout={onLayout}>
+        <Row gap={0} onLayout={onLayout} style={styles.trailingControls}>
           {children}
         </Row>
       </Row>
@@ -71,5 +71,6 @@ const styles = StyleSheet.create({
   largeHeader: { minHeight: 60, paddingLeft: spacing.md, paddingRight: spacing.xs },
   largeTitle: { flexGrow: 1 },
   header: { minHeight: 52, paddingHorizontal: spacing.xs },
+  trailingControls: { minWidth: MIN_TARGET_SIZE },
   side: { flex: 1, minWidth: MIN_TARGET_SIZE },
 });

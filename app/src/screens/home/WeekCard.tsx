@@ -55,13 +55,13 @@ function LastBadge({ badge }: { badge: EarnedBadge | null }): ReactNode {
   return (
     <Row gap={spacing.xs}>
       <Icon name="ribbon" size={16} color={badge ? 'gold' : 'secondaryText'} />
-      {badge && (
-        <AppText variant="captionStrong" color="gold">
-          {BADGE_LABELS[badge.id].name}
-        </AppText>
-      )}
       <AppText variant="caption" color="secondaryText" style={styles.badgeCaption}>
-        {badge ? `· earned ${formatShortDate(badge.earnedDate, today)}` : 'No badges yet'}
+        {badge && (
+          <AppText variant="captionStrong" color="gold">
+            {BADGE_LABELS[badge.id].name}
+          </AppText>
+        )}
+        {badge ? ` · earned ${formatShortDate(badge.earnedDate, today)}` : 'No badges yet'}
       </AppText>
       <Icon name="chevron-forward" size={16} color="secondaryText" />
     </Row>

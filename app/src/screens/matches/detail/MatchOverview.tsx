@@ -58,7 +58,7 @@ function ScoreOverview({ match, matchSets, label }: ScoreOverviewProps): ReactNo
       <Row gap={GUTTER}>
         <MatchSymbol match={match} size={44} />
         <Column fill gap={0}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.2}>
             {`${label} ${formatMatchScore(matchSets)}`.trim()}
           </AppText>
           <AppText variant="caption" color="secondaryText">
