@@ -11,7 +11,7 @@ export function delayResponses({ apiConnection }, url: string) {
   let resolveRelease;
   const release = new Promise((resolve) => (resolveRelease = resolve));
 
-  function adapter(config) {
+  function sendDelayedRequest(config) {
     return apiConnection.adapter(config).finally(() => config.url === url && release);
   }
 
@@ -20,5 +20,5 @@ export function delayResponses({ apiConnection }, url: string) {
     await flushUpdates();
   }
 
-  return { apiConnection: { ...apiConnection, adapter }, releaseResponses };
+  return { apiConnection: { ...apiConnection, adapter: sendDelayedRequest }, releaseResponses };
 }

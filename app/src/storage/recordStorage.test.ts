@@ -14,7 +14,7 @@ async function openStorage(entries = {}) {
 test('stores the format version on first use', async () => {
   const { storage, recordStorage } = await openStorage();
 
-  await recordStorage.flush();
+  await recordStorage.flushWrites();
 
   expect(storage.values.get('formatVersion')).toBe('1');
 });
@@ -28,7 +28,7 @@ test('stores each record under a key of its own', async () => {
 
   recordStorage.writeRecord('mate', buildMate({ id: 'leo' }));
   recordStorage.writeRecord('mate', buildMate({ id: 'ana' }));
-  await recordStorage.flush();
+  await recordStorage.flushWrites();
 
   expect(storage.writtenKeys).toEqual(['mate/leo', 'mate/ana']);
 });
@@ -57,7 +57,7 @@ test.each([
 test('leaves an unreadable record untouched', async () => {
   const { storage, recordStorage } = await openStorage({ 'mate/ana': '{"id"' });
 
-  await recordStorage.flush();
+  await recordStorage.flushWrites();
 
   expect(storage.values.get('mate/ana')).toBe('{"id"');
 });
@@ -66,7 +66,7 @@ test('keeps a copy of an unreadable record when its key is written again', async
   const { storage, recordStorage } = await openStorage({ 'mate/ana': '{"id"' });
 
   recordStorage.writeRecord('mate', buildMate({ id: 'ana' }));
-  await recordStorage.flush();
+  await recordStorage.flushWrites();
 
   expect(storage.values.get('unreadable/mate/ana')).toBe('{"id"');
 });

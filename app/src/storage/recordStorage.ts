@@ -30,7 +30,7 @@ export type RecordStorage = {
   writeRecord<Name extends CollectionName>(name: Name, record: RecordTypes[Name]): void;
   removeRecord(name: CollectionName, id: string): void;
   /** Resolves to `false` if a pending write fails. */
-  flush(): Promise<boolean>;
+  flushWrites(): Promise<boolean>;
 };
 
 export type StorageListener = {
@@ -76,7 +76,7 @@ export async function openRecordStorage(
   }
 
   return {
-    flush: queue.flush,
+    flushWrites: queue.flushWrites,
     listKeys: () => storage.getAllKeys(),
 
     async readCollection(name, keys) {

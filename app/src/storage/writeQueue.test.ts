@@ -18,7 +18,7 @@ test('applies writes in the order they were enqueued', async () => {
   const { queue, target, enqueueWrites } = buildQueue();
 
   enqueueWrites(['match', 'live'], ['log', '1'], ['match', 'completed']);
-  await queue.flush();
+  await queue.flushWrites();
 
   expect(target.appliedWrites).toEqual(['match=live', 'log=1', 'match=completed']);
 });
@@ -27,7 +27,7 @@ test('skips a waiting value that the next write supersedes', async () => {
   const { queue, target, enqueueWrites } = buildQueue();
 
   enqueueWrites(['log', '1'], ['log', '2'], ['log', '3']);
-  await queue.flush();
+  await queue.flushWrites();
 
   expect(target.appliedWrites).toEqual(['log=1', 'log=3']);
 });
@@ -37,7 +37,7 @@ test('reports a failed write', async () => {
   target.isFailing = true;
 
   enqueueWrites(['log', '1']);
-  await queue.flush();
+  await queue.flushWrites();
 
   expect(target.hasFailed).toBe(true);
 });
@@ -46,10 +46,10 @@ test('applies a failed write and those behind it on a retry', async () => {
   const { queue, target, enqueueWrites } = buildQueue();
   target.isFailing = true;
   enqueueWrites(['match', 'live'], ['log', '1']);
-  await queue.flush();
+  await queue.flushWrites();
 
   target.isFailing = false;
-  await queue.flush();
+  await queue.flushWrites();
 
   expect(target).toMatchObject({ appliedWrites: ['match=live', 'log=1'], hasFailed: false });
 });

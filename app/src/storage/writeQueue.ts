@@ -4,13 +4,13 @@ export type Write = { key: string; value: string | null };
 export type WriteQueue = {
   enqueue(write: Write): void;
   /** Applies the pending writes. Resolves to `false` if one fails. */
-  flush(): Promise<boolean>;
+  flushWrites(): Promise<boolean>;
   findPendingWrite(key: string): Write | undefined;
 };
 
 /**
  * Applies writes one at a time, in order. A failed write stays at the head and blocks those behind
- * it until the next `enqueue` or `flush`, so storage always holds a prefix of the changes.
+ * it until the next `enqueue` or `flushWrites`, so storage always holds a prefix of the changes.
  */
 export function createWriteQueue(
   applyWrite: (write: Write) => Promise<void>,
@@ -34,19 +34,19 @@ export function createWriteQueue(
     return !hasFailed;
   }
 
-  async function flush(): Promise<boolean> {
+  async function flushWrites(): Promise<boolean> {
     if (pendingWrites.length === 0) return true;
     activeFlush ??= applyPendingWrites();
     return activeFlush;
   }
 
   return {
-    flush,
+    flushWrites,
     enqueue(write) {
       // The head may be in progress. Behind it, a newer value supersedes an adjacent older one.
       if (pendingWrites.length > 1 && pendingWrites.at(-1)?.key === write.key) pendingWrites.pop();
       pendingWrites.push(write);
-      void flush();
+      void flushWrites();
     },
     findPendingWrite: (key) => pendingWrites.filter((write) => write.key === key).at(-1),
   };

@@ -198,11 +198,11 @@ describe('import of a live match', () => {
     const stores = await openStores(storage);
     limitWrites(storage, 0);
     await importFile(stores, buildBackupFile({ match: [importedMatch] }));
-    await stores.recordStorage.flush();
+    await stores.recordStorage.flushWrites();
     limitWrites(storage, Infinity);
 
     stores.liveMatch.start(buildPlannedMatch({ id: 'local' }));
-    await stores.recordStorage.flush();
+    await stores.recordStorage.flushWrites();
 
     expect(await listMatchIds(storage)).toEqual(['local']);
   });

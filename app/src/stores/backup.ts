@@ -60,7 +60,7 @@ async function writeRecords(
   for (const name of BACKUP_COLLECTION_NAMES) {
     for (const record of records[name]) {
       recordStorage.writeRecord(name, record);
-      if (!(await recordStorage.flush())) return false;
+      if (!(await recordStorage.flushWrites())) return false;
     }
   }
   return true;

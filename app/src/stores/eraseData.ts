@@ -17,7 +17,7 @@ export async function eraseData(
 ): Promise<void> {
   const { files, notifier, storage } = services;
   await signOut(stores, services);
-  if (!(await stores.recordStorage.flush())) {
+  if (!(await stores.recordStorage.flushWrites())) {
     throw new Error('A pending write failed, and would restore its record after the erase');
   }
   // Notifications go first: after an exit, one without its record could never be cancelled.

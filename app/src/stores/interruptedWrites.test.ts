@@ -44,9 +44,9 @@ async function recordSnapshots(pointWinners: string, steps) {
 
   for (const { actionName, isFlushed } of steps) {
     ACTIONS[actionName](stores);
-    if (isFlushed) await stores.recordStorage.flush();
+    if (isFlushed) await stores.recordStorage.flushWrites();
   }
-  await stores.recordStorage.flush();
+  await stores.recordStorage.flushWrites();
   return [...snapshots, storage.values];
 }
 

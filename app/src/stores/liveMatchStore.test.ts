@@ -41,7 +41,7 @@ test('loses none of fifty taps while storage is slow', async () => {
     stores.liveMatch.scorePoint(winner);
     await delay(1);
   }
-  await stores.recordStorage.flush();
+  await stores.recordStorage.flushWrites();
 
   const { liveMatch } = await loadStores({ storage: stores.storage, clock });
   expect(liveMatch.getState().log.points.map(({ winner }) => winner)).toEqual(winners);
@@ -61,7 +61,7 @@ test('reopens consistent, with every saved point, after an exit before any write
 
   for (const runAction of actions) {
     runAction();
-    await recordStorage.flush();
+    await recordStorage.flushWrites();
   }
 
   // Status, points in the log, shots in the log, shot types in the summary.
@@ -83,7 +83,7 @@ test.each([0, 1500])('writes one key for a tap with %i past matches', async (mat
   const stores = await loadLiveMatch('ut', buildMatchSeries('W'.repeat(matchCount)));
 
   stores.liveMatch.scorePoint('us');
-  await stores.recordStorage.flush();
+  await stores.recordStorage.flushWrites();
 
   expect(stores.storage.writtenKeys).toEqual(['matchLog/live']);
 });
@@ -123,7 +123,7 @@ describe('start-up', () => {
     const stores = await loadRecords({ match: [buildLiveMatch()], matchLog: [{ id: 'match-1' }] });
 
     stores.liveMatch.scorePoint('us');
-    await stores.recordStorage.flush();
+    await stores.recordStorage.flushWrites();
 
     expect(stores.storage.values.get('unreadable/matchLog/match-1')).toBe('{"id":"match-1"}');
   });
@@ -151,7 +151,7 @@ describe('cancelStart', () => {
   test('restores the planned time, also after a restart', async () => {
     const stores = await loadRecords({ match: [buildPlannedMatch()] });
     stores.liveMatch.start(buildPlannedMatch());
-    await stores.recordStorage.flush();
+    await stores.recordStorage.flushWrites();
     const { liveMatch, match } = await loadStores({ storage: stores.storage, clock });
 
     liveMatch.cancelStart();

@@ -23,7 +23,7 @@ export async function loadStores({
   storage,
   clock,
 }: Pick<AppServices, 'storage' | 'clock'>): Promise<Stores> {
-  const storageStatus = createStorageStatusStore(() => recordStorage.flush());
+  const storageStatus = createStorageStatusStore(() => recordStorage.flushWrites());
   const recordStorage = await openRecordStorage(storage, {
     onFlushEnd: (hasWriteFailed) => storageStatus.setState({ hasWriteFailed }),
     onUnreadableCountChange: (unreadableCount) => storageStatus.setState({ unreadableCount }),

@@ -31,7 +31,7 @@ describe('deleteMatch', () => {
     const multiRemove = jest.spyOn(stores.storage, 'multiRemove');
 
     deleteMatch(stores, 'match-1');
-    await stores.recordStorage.flush();
+    await stores.recordStorage.flushWrites();
 
     expect(multiRemove.mock.calls.flat(2)).toEqual([
       'reminder/linked',

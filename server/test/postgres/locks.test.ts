@@ -45,7 +45,7 @@ test('a court that is being booked cannot be removed', async () => {
   const response = await sendOverlapping(
     api,
     () => player.bookSlot(courtId, TUESDAY_18H),
-    () => manager.send('PUT /courts', { courts: [] }),
+    () => manager.sendRequest('PUT /courts', { courts: [] }),
   );
 
   expect(response).toMatchObject(buildError(409, 'court_has_bookings'));
@@ -56,7 +56,7 @@ test('a court that is being removed cannot be booked', async () => {
 
   const response = await sendOverlapping(
     api,
-    () => manager.send('PUT /courts', { courts: [] }),
+    () => manager.sendRequest('PUT /courts', { courts: [] }),
     () => player.bookSlot(courtId, TUESDAY_18H),
   );
 
@@ -69,7 +69,7 @@ test('a club that is being booked cannot change its time zone', async () => {
   const response = await sendOverlapping(
     api,
     () => player.bookSlot(courtId, TUESDAY_18H),
-    () => manager.send('PUT /club', LISBON_PROFILE),
+    () => manager.sendRequest('PUT /club', LISBON_PROFILE),
   );
 
   expect(response).toMatchObject(buildError(409, 'time_zone_has_bookings'));
@@ -80,7 +80,7 @@ test('a booking is checked against the time zone that its club is changing to', 
 
   const response = await sendOverlapping(
     api,
-    () => manager.send('PUT /club', LISBON_PROFILE),
+    () => manager.sendRequest('PUT /club', LISBON_PROFILE),
     () => player.bookSlot(courtId, TUESDAY_18H),
   );
 
@@ -92,7 +92,7 @@ test('an account that is being deleted cannot book', async () => {
 
   const response = await sendOverlapping(
     api,
-    () => player.send('DELETE /account'),
+    () => player.sendRequest('DELETE /account'),
     () => player.bookSlot(courtId, TUESDAY_18H),
   );
 
@@ -105,7 +105,7 @@ test('deleting an account frees the slot that it is booking', async () => {
   await sendOverlapping(
     api,
     () => player.bookSlot(courtId, TUESDAY_18H),
-    () => player.send('DELETE /account'),
+    () => player.sendRequest('DELETE /account'),
   );
 
   expect((await manager.bookSlot(courtId, TUESDAY_18H)).status).toBe(201);
@@ -116,8 +116,8 @@ test('an account that is receiving a club cannot be deleted', async () => {
 
   const response = await sendOverlapping(
     api,
-    () => manager.send('POST /club/transfer', TRANSFER),
-    () => player.send('DELETE /account'),
+    () => manager.sendRequest('POST /club/transfer', TRANSFER),
+    () => player.sendRequest('DELETE /account'),
   );
 
   expect(response).toMatchObject(buildError(409, 'account_owns_club'));
@@ -128,8 +128,8 @@ test('an account that is being deleted cannot receive a club', async () => {
 
   const response = await sendOverlapping(
     api,
-    () => player.send('DELETE /account'),
-    () => manager.send('POST /club/transfer', TRANSFER),
+    () => player.sendRequest('DELETE /account'),
+    () => manager.sendRequest('POST /club/transfer', TRANSFER),
   );
 
   expect(response).toMatchObject(buildError(422, 'recipient_not_found'));
@@ -141,8 +141,8 @@ test('an account that is receiving a club cannot receive another', async () => {
 
   const response = await sendOverlapping(
     api,
-    () => manager.send('POST /club/transfer', TRANSFER),
-    () => otherClub.manager.send('POST /club/transfer', TRANSFER),
+    () => manager.sendRequest('POST /club/transfer', TRANSFER),
+    () => otherClub.manager.sendRequest('POST /club/transfer', TRANSFER),
   );
 
   expect(response).toMatchObject(buildError(409, 'recipient_manages_club'));
@@ -153,8 +153,8 @@ test('a manager who is transferring a club cannot edit it', async () => {
 
   const response = await sendOverlapping(
     api,
-    () => manager.send('POST /club/transfer', TRANSFER),
-    () => manager.send('PUT /courts', { courts: [] }),
+    () => manager.sendRequest('POST /club/transfer', TRANSFER),
+    () => manager.sendRequest('PUT /courts', { courts: [] }),
   );
 
   expect(response).toMatchObject(buildError(403, 'forbidden'));

@@ -27,9 +27,9 @@ test.each(OUTAGE_MODES)('responds with 503 only while the database is %s', async
   // More requests than the pool has connections.
   const responses = await Promise.all(
     range(4).flatMap(() => [
-      api.send('POST /auth/verify', { email, code: '123456' }),
-      api.send('GET /health'),
-      api.send('GET /clubs?lat=0&lon=0'),
+      api.sendRequest('POST /auth/verify', { email, code: '123456' }),
+      api.sendRequest('GET /health'),
+      api.sendRequest('GET /clubs?lat=0&lon=0'),
       player.bookSlot(courtId, TUESDAY_18H),
     ]),
   );
@@ -38,7 +38,7 @@ test.each(OUTAGE_MODES)('responds with 503 only while the database is %s', async
   proxy.setMode('forwarding');
   // Connection attempts from the outage may occupy the pool until they time out.
   await expect
-    .poll(() => api.send('GET /health'), { timeout: 30_000 })
+    .poll(() => api.sendRequest('GET /health'), { timeout: 30_000 })
     .toMatchObject({ status: 200 });
   expect((await player.bookSlot(courtId, TUESDAY_18H)).status).toBe(201);
 });

@@ -17,7 +17,7 @@ function importFiles(...filePaths: string[]) {
 }
 
 async function findOrigin(query = 'postal=28990&country=ES') {
-  return (await startApi().send(`GET /clubs?${query}`)).body.origin;
+  return (await startApi().sendRequest(`GET /clubs?${query}`)).body.origin;
 }
 
 test.each([

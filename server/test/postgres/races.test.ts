@@ -11,7 +11,7 @@ async function sendInParallel(requests: RaceRequest[]) {
   const instances = [startApi(), startApi()];
   const responses = await Promise.all(
     requests.map(({ token, route, body }, index) =>
-      instances[index % 2]!.createClient(token).send(route, body),
+      instances[index % 2]!.createClient(token).sendRequest(route, body),
     ),
   );
   return countBy(responses, ({ status, body }) => body?.code ?? status);

@@ -24,7 +24,7 @@ describe('the built server', () => {
       buildEnvironment(databaseUrl, smtpServer.url),
     );
     onTestFinished(async () => {
-      await server.stop();
+      await server.stopProcess();
       await smtpServer.close();
     });
     return server;
@@ -74,7 +74,7 @@ describe('the built server', () => {
     // Connections are accepted in order, so this response shows that the server holds the socket.
     await fetch(`${server.url}/health`);
 
-    expect(await server.stop()).toBe(0);
+    expect(await server.stopProcess()).toBe(0);
   });
 });
 
@@ -94,7 +94,7 @@ describe('the built admin command', () => {
     runAdmin(CREATE_CLUB);
 
     const manager = await startApi().signIn('marta@clubs.test');
-    const { body } = await manager.send('GET /club');
+    const { body } = await manager.sendRequest('GET /club');
     expect(body).toMatchObject({ name: 'Centro', country: 'ES', lat: 40.42, lon: -3.7 });
   });
 

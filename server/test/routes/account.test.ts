@@ -11,17 +11,17 @@ describe('sessions', () => {
     const { api, player } = await setUpClub();
     api.setNow(now);
 
-    expect((await player.send('GET /account')).status).toBe(expectedStatus);
+    expect((await player.sendRequest('GET /account')).status).toBe(expectedStatus);
   });
 
   test('end at sign-out, on that device only', async () => {
     const { api, player } = await setUpClub();
     const secondDevice = await api.signIn('ana@players.test');
 
-    await player.send('POST /auth/sign-out');
+    await player.sendRequest('POST /auth/sign-out');
 
-    expect((await player.send('GET /account')).status).toBe(401);
-    expect((await secondDevice.send('GET /account')).status).toBe(200);
+    expect((await player.sendRequest('GET /account')).status).toBe(401);
+    expect((await secondDevice.sendRequest('GET /account')).status).toBe(200);
   });
 });
 
@@ -30,14 +30,14 @@ describe('DELETE /account', () => {
     const { api, player } = await setUpClub();
     const secondDevice = await api.signIn('ana@players.test');
 
-    expect((await player.send('DELETE /account')).status).toBe(204);
-    expect((await secondDevice.send('GET /account')).status).toBe(401);
+    expect((await player.sendRequest('DELETE /account')).status).toBe(204);
+    expect((await secondDevice.sendRequest('GET /account')).status).toBe(401);
   });
 
   test('frees future bookings', async () => {
     const { player, otherPlayer, courtId } = await setUpBooking();
 
-    await player.send('DELETE /account');
+    await player.sendRequest('DELETE /account');
 
     expect((await otherPlayer.bookSlot(courtId, TUESDAY_18H)).status).toBe(201);
   });
@@ -46,16 +46,16 @@ describe('DELETE /account', () => {
     const { api, player, manager, booking } = await setUpBooking();
     api.setNow('2027-06-08T20:00:00Z');
 
-    await player.send('DELETE /account');
+    await player.sendRequest('DELETE /account');
 
-    const { body } = await manager.send('GET /club/bookings');
+    const { body } = await manager.sendRequest('GET /club/bookings');
     expect(body.bookings).toMatchObject([{ id: booking.id, kind: 'player', playerEmail: null }]);
   });
 
   test('is refused to the manager of a club', async () => {
     const { manager } = await setUpClub();
 
-    expect(await manager.send('DELETE /account')).toMatchObject(
+    expect(await manager.sendRequest('DELETE /account')).toMatchObject(
       buildError(409, 'account_owns_club'),
     );
   });
@@ -65,16 +65,18 @@ describe('POST /club/transfer', () => {
   test('makes the recipient the manager', async () => {
     const { club, manager, player } = await setUpClub();
 
-    await manager.send('POST /club/transfer', { email: 'Ana@players.test' });
+    await manager.sendRequest('POST /club/transfer', { email: 'Ana@players.test' });
 
-    const { body } = await player.send('GET /account');
+    const { body } = await player.sendRequest('GET /account');
     expect(body).toMatchObject({ role: 'manager', club: { id: club.id, name: 'Centro' } });
   });
 
   test('makes the former manager a player', async () => {
     const { manager } = await setUpClub();
 
-    const { body } = await manager.send('POST /club/transfer', { email: 'ana@players.test' });
+    const { body } = await manager.sendRequest('POST /club/transfer', {
+      email: 'ana@players.test',
+    });
 
     expect(body).toMatchObject({ role: 'player', club: null });
   });
@@ -82,9 +84,9 @@ describe('POST /club/transfer', () => {
   test('lets the former manager delete the account', async () => {
     const { manager } = await setUpClub();
 
-    await manager.send('POST /club/transfer', { email: 'ana@players.test' });
+    await manager.sendRequest('POST /club/transfer', { email: 'ana@players.test' });
 
-    expect((await manager.send('DELETE /account')).status).toBe(204);
+    expect((await manager.sendRequest('DELETE /account')).status).toBe(204);
   });
 
   test.each([
@@ -95,6 +97,8 @@ describe('POST /club/transfer', () => {
     const { api, manager } = await setUpClub();
     await addClub(api, { name: 'Norte' });
 
-    expect(await manager.send('POST /club/transfer', { email })).toMatchObject(expectedError);
+    expect(await manager.sendRequest('POST /club/transfer', { email })).toMatchObject(
+      expectedError,
+    );
   });
 });

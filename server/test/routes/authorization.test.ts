@@ -44,7 +44,10 @@ function buildBodies(clubId: string, courtId: string): Record<string, object> {
 
 async function setUpRequest(route: string) {
   const { api, club, courtId, manager, player, otherPlayer, booking } = await setUpBooking();
-  const block = await manager.send('POST /club/blocks', { courtId, start: '2027-06-08T07:00:00Z' });
+  const block = await manager.sendRequest('POST /club/blocks', {
+    courtId,
+    start: '2027-06-08T07:00:00Z',
+  });
   const callers = {
     signedOut: api,
     unknownToken: api.createClient('unknown'),
@@ -55,12 +58,12 @@ async function setUpRequest(route: string) {
 
   return {
     sendAs: (caller: keyof typeof callers) =>
-      callers[caller].send(resolvedRoute, buildBodies(club.id, courtId)[route]),
+      callers[caller].sendRequest(resolvedRoute, buildBodies(club.id, courtId)[route]),
     readOwnersData: () =>
       Promise.all([
-        manager.send('GET /club'),
-        manager.send(CLUB_DAY_ROUTE),
-        player.send('GET /bookings'),
+        manager.sendRequest('GET /club'),
+        manager.sendRequest(CLUB_DAY_ROUTE),
+        player.sendRequest('GET /bookings'),
       ]),
   };
 }

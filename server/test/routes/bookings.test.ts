@@ -82,7 +82,7 @@ describe('POST /bookings', () => {
 
   test('does not count a cancelled booking', async () => {
     const { player, courtId, booking } = await setUpThreeBookings();
-    await player.send(`POST /bookings/${booking.id}/cancel`);
+    await player.sendRequest(`POST /bookings/${booking.id}/cancel`);
 
     expect((await player.bookSlot(courtId, FRIDAY_18H)).status).toBe(201);
   });
@@ -113,7 +113,7 @@ describe('POST /bookings/:id/cancel', () => {
     const { api, player, booking } = await setUpBooking();
     api.setNow('2027-06-08T14:00:00.000Z');
 
-    const { body } = await player.send(`POST /bookings/${booking.id}/cancel`);
+    const { body } = await player.sendRequest(`POST /bookings/${booking.id}/cancel`);
 
     expect(body).toMatchObject({ status: 'cancelled', cancelledBy: 'player' });
   });
@@ -122,7 +122,7 @@ describe('POST /bookings/:id/cancel', () => {
     const { api, player, booking } = await setUpBooking();
     api.setNow('2027-06-08T14:00:00.001Z');
 
-    expect(await player.send(`POST /bookings/${booking.id}/cancel`)).toEqual({
+    expect(await player.sendRequest(`POST /bookings/${booking.id}/cancel`)).toEqual({
       status: 422,
       body: { code: 'cancellation_too_late', message: expect.stringContaining('2 h') },
     });
@@ -130,16 +130,19 @@ describe('POST /bookings/:id/cancel', () => {
 
   test('can be repeated, also inside 2 h', async () => {
     const { api, player, booking } = await setUpBooking();
-    const { body } = await player.send(`POST /bookings/${booking.id}/cancel`);
+    const { body } = await player.sendRequest(`POST /bookings/${booking.id}/cancel`);
     api.setNow('2027-06-08T15:00:00Z');
 
-    expect(await player.send(`POST /bookings/${booking.id}/cancel`)).toEqual({ status: 200, body });
+    expect(await player.sendRequest(`POST /bookings/${booking.id}/cancel`)).toEqual({
+      status: 200,
+      body,
+    });
   });
 
   test('lets the slot be booked again', async () => {
     const { player, otherPlayer, courtId, booking } = await setUpBooking();
 
-    await player.send(`POST /bookings/${booking.id}/cancel`);
+    await player.sendRequest(`POST /bookings/${booking.id}/cancel`);
 
     expect((await otherPlayer.bookSlot(courtId, TUESDAY_18H)).status).toBe(201);
   });
@@ -149,7 +152,7 @@ test('GET /bookings lists upcoming and past bookings, latest first', async () =>
   const { api, player } = await setUpThreeBookings();
   api.setNow('2027-06-09T20:00:00Z');
 
-  expect((await player.send('GET /bookings')).body.bookings).toMatchObject([
+  expect((await player.sendRequest('GET /bookings')).body.bookings).toMatchObject([
     { localDate: '2027-06-10' },
     { localDate: '2027-06-09' },
     { localDate: '2027-06-08' },

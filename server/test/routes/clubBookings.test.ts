@@ -6,9 +6,13 @@ import { setUpBooking, setUpClub, TUESDAY_18H } from '../support/builders';
 test("GET /club/bookings lists one day's bookings and blocks, earliest first", async () => {
   const { manager, player, courtId } = await setUpBooking();
   await player.bookSlot(courtId, '2027-06-09T07:00:00Z');
-  await manager.send('POST /club/blocks', { courtId, start: '2027-06-08T07:00:00Z', note: 'Net' });
+  await manager.sendRequest('POST /club/blocks', {
+    courtId,
+    start: '2027-06-08T07:00:00Z',
+    note: 'Net',
+  });
 
-  expect((await manager.send('GET /club/bookings?date=2027-06-08')).body).toMatchObject({
+  expect((await manager.sendRequest('GET /club/bookings?date=2027-06-08')).body).toMatchObject({
     date: '2027-06-08',
     today: '2027-06-07',
     bookings: [
@@ -22,7 +26,7 @@ describe('POST /club/bookings/:id/cancel', () => {
   async function setUpCancellation() {
     const context = await setUpBooking();
     const cancelBooking = (reason = 'Heavy rain') =>
-      context.manager.send(`POST /club/bookings/${context.booking.id}/cancel`, { reason });
+      context.manager.sendRequest(`POST /club/bookings/${context.booking.id}/cancel`, { reason });
     return { ...context, cancelBooking };
   }
 
@@ -31,7 +35,7 @@ describe('POST /club/bookings/:id/cancel', () => {
 
     await cancelBooking();
 
-    expect((await player.send('GET /bookings')).body.bookings).toMatchObject([
+    expect((await player.sendRequest('GET /bookings')).body.bookings).toMatchObject([
       { status: 'cancelled', cancelledBy: 'club', cancellationReason: 'Heavy rain' },
     ]);
   });
@@ -68,7 +72,7 @@ describe('POST /club/bookings/:id/cancel', () => {
     vi.spyOn(api.mailer, 'sendMail').mockRejectedValue(new Error('Connection refused'));
 
     expect(await cancelBooking()).toMatchObject(buildError(503, 'mail_unavailable'));
-    expect((await player.send('GET /bookings')).body.bookings).toEqual([booking]);
+    expect((await player.sendRequest('GET /bookings')).body.bookings).toEqual([booking]);
   });
 
   test.each([
@@ -86,7 +90,7 @@ describe('blocks', () => {
   test('keep players from booking the slot', async () => {
     const { manager, player, courtId } = await setUpClub();
 
-    await manager.send('POST /club/blocks', { courtId, start: TUESDAY_18H });
+    await manager.sendRequest('POST /club/blocks', { courtId, start: TUESDAY_18H });
 
     expect((await player.bookSlot(courtId, TUESDAY_18H)).status).toBe(409);
   });
@@ -94,7 +98,10 @@ describe('blocks', () => {
   test('cannot replace a booking', async () => {
     const { manager, courtId } = await setUpBooking();
 
-    const response = await manager.send('POST /club/blocks', { courtId, start: TUESDAY_18H });
+    const response = await manager.sendRequest('POST /club/blocks', {
+      courtId,
+      start: TUESDAY_18H,
+    });
 
     expect(response).toMatchObject(buildError(409, 'slot_taken'));
   });
@@ -103,26 +110,32 @@ describe('blocks', () => {
     const { club, manager, courtId } = await setUpClub();
 
     for (const slot of await club.listSlots('2027-06-09')) {
-      expect((await manager.send('POST /club/blocks', slot)).status).toBe(201);
+      expect((await manager.sendRequest('POST /club/blocks', slot)).status).toBe(201);
     }
     expect((await manager.bookSlot(courtId, TUESDAY_18H)).status).toBe(201);
   });
 
   test('free the slot when deleted', async () => {
     const { manager, player, courtId } = await setUpClub();
-    const { body } = await manager.send('POST /club/blocks', { courtId, start: TUESDAY_18H });
+    const { body } = await manager.sendRequest('POST /club/blocks', {
+      courtId,
+      start: TUESDAY_18H,
+    });
 
-    await manager.send(`DELETE /club/blocks/${body.id}`);
+    await manager.sendRequest(`DELETE /club/blocks/${body.id}`);
 
     expect((await player.bookSlot(courtId, TUESDAY_18H)).status).toBe(201);
   });
 
   test('cannot be deleted once they have started', async () => {
     const { api, manager, courtId } = await setUpClub();
-    const { body } = await manager.send('POST /club/blocks', { courtId, start: TUESDAY_18H });
+    const { body } = await manager.sendRequest('POST /club/blocks', {
+      courtId,
+      start: TUESDAY_18H,
+    });
     api.setNow(TUESDAY_18H);
 
-    const response = await manager.send(`DELETE /club/blocks/${body.id}`);
+    const response = await manager.sendRequest(`DELETE /club/blocks/${body.id}`);
 
     expect(response).toMatchObject(buildError(422, 'booking_started'));
   });
@@ -130,6 +143,6 @@ describe('blocks', () => {
   test("DELETE /club/blocks/:id does not match a player's booking", async () => {
     const { manager, booking } = await setUpBooking();
 
-    expect((await manager.send(`DELETE /club/blocks/${booking.id}`)).status).toBe(404);
+    expect((await manager.sendRequest(`DELETE /club/blocks/${booking.id}`)).status).toBe(404);
   });
 });

@@ -7,12 +7,12 @@ import { type Api, buildError, startApi } from '../support/api';
 import { addClub, buildCourts, CLUB_PROFILE, setUpClub } from '../support/builders';
 
 async function searchClubNames(api: Api, query: string) {
-  const { body } = await api.send(`GET /clubs?${query}`);
+  const { body } = await api.sendRequest(`GET /clubs?${query}`);
   return body.clubs.map(({ name }: Club) => name);
 }
 
 function searchByPostalCode(country: string, postal: string) {
-  return startApi().send(`GET /clubs?${new URLSearchParams({ postal, country })}`);
+  return startApi().sendRequest(`GET /clubs?${new URLSearchParams({ postal, country })}`);
 }
 
 describe('GET /clubs by coordinates', () => {
@@ -21,7 +21,7 @@ describe('GET /clubs by coordinates', () => {
     await addClub(api, { name: 'Far', lat: 42, lon: 0 });
     await addClub(api, { name: 'Near', lat: 41, lon: 0 });
 
-    expect((await api.send('GET /clubs?lat=40&lon=0')).body).toMatchObject({
+    expect((await api.sendRequest('GET /clubs?lat=40&lon=0')).body).toMatchObject({
       origin: { lat: 40, lon: 0, placeName: null },
       clubs: [
         { name: 'Near', distanceKm: 111.19 },
@@ -33,7 +33,7 @@ describe('GET /clubs by coordinates', () => {
   test('returns the profile and court counts, and nothing about the manager', async () => {
     const { api, club } = await setUpClub();
 
-    expect((await api.send('GET /clubs?lat=40.42&lon=-3.7')).body.clubs).toEqual([
+    expect((await api.sendRequest('GET /clubs?lat=40.42&lon=-3.7')).body.clubs).toEqual([
       { ...CLUB_PROFILE, id: club.id, indoorCourtCount: 1, outdoorCourtCount: 0, distanceKm: 0 },
     ]);
   });
@@ -146,7 +146,7 @@ describe('GET /clubs by postal code', () => {
 test('GET /clubs/:id returns the profile and courts, and nothing about the manager', async () => {
   const { api, club, courtId } = await setUpClub();
 
-  expect((await api.send(`GET /clubs/${club.id}`)).body).toEqual({
+  expect((await api.sendRequest(`GET /clubs/${club.id}`)).body).toEqual({
     ...CLUB_PROFILE,
     id: club.id,
     indoorCourtCount: 1,

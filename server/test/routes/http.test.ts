@@ -15,7 +15,7 @@ async function searchWithQueryDuration(api: Api, durationMs: number) {
     vi.advanceTimersByTime(durationMs);
     return [];
   });
-  return api.send(`GET ${SEARCH_URL}`);
+  return api.sendRequest(`GET ${SEARCH_URL}`);
 }
 
 test.each([
@@ -35,17 +35,19 @@ describe('the rate limit', () => {
     'counts an unauthenticated %s against all routes',
     async (route) => {
       const api = startApi({ rateLimitPerMinute: 1 });
-      await api.send(route);
+      await api.sendRequest(route);
 
-      expect(await api.send(`GET ${SEARCH_URL}`)).toMatchObject(buildError(429, 'rate_limited'));
+      expect(await api.sendRequest(`GET ${SEARCH_URL}`)).toMatchObject(
+        buildError(429, 'rate_limited'),
+      );
     },
   );
 
   test('exempts GET /health', async () => {
     const api = startApi({ rateLimitPerMinute: 1 });
-    await api.send('GET /health');
+    await api.sendRequest('GET /health');
 
-    expect(await api.send('GET /health')).toEqual({ status: 200, body: { status: 'ok' } });
+    expect(await api.sendRequest('GET /health')).toEqual({ status: 200, body: { status: 'ok' } });
   });
 
   test.each([
@@ -71,7 +73,7 @@ describe('the log', () => {
   test('has one JSON line for a request', async () => {
     const { api, logLines } = startLoggingApi();
 
-    await api.send(`GET ${SEARCH_URL}`);
+    await api.sendRequest(`GET ${SEARCH_URL}`);
 
     expect(logLines.map((line) => JSON.parse(line))).toMatchObject([
       { req: { method: 'GET', route: '/clubs' }, statusCode: 200 },
@@ -82,9 +84,9 @@ describe('the log', () => {
     const { api, logLines } = startLoggingApi();
 
     const code = await api.requestCode(email);
-    const { body } = await api.send('POST /auth/verify', { email, code });
-    await api.createClient(body.token).send(`GET ${SEARCH_URL}`);
-    await api.send('GET /unknown?lat=40.4168');
+    const { body } = await api.sendRequest('POST /auth/verify', { email, code });
+    await api.createClient(body.token).sendRequest(`GET ${SEARCH_URL}`);
+    await api.sendRequest('GET /unknown?lat=40.4168');
 
     expect(logLines.join()).not.toMatch(
       new RegExp(`${email}|\\b${code}\\b|${body.token}|40\\.4168`),
@@ -105,7 +107,7 @@ describe('the log', () => {
     const error = Object.assign(new Error(`550 <${email}> unknown`), { code: 'EENVELOPE' });
     vi.spyOn(api.mailer, 'sendMail').mockRejectedValue(error);
 
-    await api.send('POST /auth/code', { email });
+    await api.sendRequest('POST /auth/code', { email });
 
     expect(logLines.join()).toContain('EENVELOPE');
     expect(logLines.join()).not.toContain(email);
@@ -116,7 +118,7 @@ test('an unexpected error gets 500 without its details', async () => {
   const api = startApi();
   vi.spyOn(api.storage.clubs, 'listNearest').mockRejectedValue(new Error('Internal detail'));
 
-  expect(await api.send(`GET ${SEARCH_URL}`)).toEqual({
+  expect(await api.sendRequest(`GET ${SEARCH_URL}`)).toEqual({
     status: 500,
     body: { code: 'internal_error', message: 'Internal server error' },
   });

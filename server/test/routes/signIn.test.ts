@@ -7,7 +7,7 @@ const email = 'ana@players.test';
 const INVALID_CODE = buildError(401, 'invalid_code');
 
 function verifyCode(api: Api, code: string) {
-  return api.send('POST /auth/verify', { email, code });
+  return api.sendRequest('POST /auth/verify', { email, code });
 }
 
 function verifyWrongCodes(api: Api, correctCode: string, attemptCount: number) {
@@ -16,14 +16,14 @@ function verifyWrongCodes(api: Api, correctCode: string, attemptCount: number) {
 }
 
 function requestCodes(api: Api, requestCount: number) {
-  return Promise.all(range(requestCount).map(() => api.send('POST /auth/code', { email })));
+  return Promise.all(range(requestCount).map(() => api.sendRequest('POST /auth/code', { email })));
 }
 
 describe('POST /auth/code', () => {
   test('mails a six-digit code to an address without an account', async () => {
     const api = startApi();
 
-    expect(await api.send('POST /auth/code', { email })).toEqual({ status: 204 });
+    expect(await api.sendRequest('POST /auth/code', { email })).toEqual({ status: 204 });
     expect(api.mailer.findLatestMail(email)?.code).toMatch(/^\d{6}$/);
   });
 
@@ -43,7 +43,7 @@ describe('POST /auth/code', () => {
     await requestCodes(api, 5);
     api.setNow(now);
 
-    expect(await api.send('POST /auth/code', { email })).toMatchObject(expectedResponse);
+    expect(await api.sendRequest('POST /auth/code', { email })).toMatchObject(expectedResponse);
   });
 });
 
@@ -54,7 +54,9 @@ describe('POST /auth/verify', () => {
     const { body } = await verifyCode(api, await api.requestCode(email));
 
     expect(body.user).toEqual({ id: expect.any(String), email, role: 'player', club: null });
-    expect((await api.createClient(body.token).send('GET /account')).body).toEqual(body.user);
+    expect((await api.createClient(body.token).sendRequest('GET /account')).body).toEqual(
+      body.user,
+    );
   });
 
   test('returns the same account at the next sign-in', async () => {
@@ -70,7 +72,7 @@ describe('POST /auth/verify', () => {
     const api = startApi();
     const code = await api.requestCode(email);
 
-    const { body } = await api.send('POST /auth/verify', {
+    const { body } = await api.sendRequest('POST /auth/verify', {
       email: ' Ana@Players.TEST ',
       code: `${code.slice(0, 3)} ${code.slice(3)}\n`,
     });

@@ -11,7 +11,7 @@ describe('GET /clubs/:id/slots', () => {
   test("covers 7 days from the club's today by default", async () => {
     const { api, club } = await setUpClub();
 
-    const { body } = await api.send(`GET /clubs/${club.id}/slots`);
+    const { body } = await api.sendRequest(`GET /clubs/${club.id}/slots`);
 
     expect(body).toMatchObject({ today: '2027-06-07', lastBookableDate: '2027-06-21' });
     expect([body.dates[0], body.dates.at(-1)]).toEqual(['2027-06-07', '2027-06-13']);
@@ -139,7 +139,7 @@ describe('a club in Auckland', () => {
     const { api, club } = await setUpClub(options);
     api.setNow('2027-06-07T12:00:00Z');
 
-    const { body } = await api.send(`GET /clubs/${club.id}/slots`);
+    const { body } = await api.sendRequest(`GET /clubs/${club.id}/slots`);
 
     expect(body.today).toBe('2027-06-08');
     expect(formatSlot(body.slots[0])).toBe('09:00-10:30 2027-06-07T21:00Z');
@@ -149,7 +149,7 @@ describe('a club in Auckland', () => {
     const { player, manager, courtId } = await setUpClub(options);
     await player.bookSlot(courtId, '2027-06-07T21:00:00Z');
 
-    const { body } = await manager.send('GET /club/bookings?date=2027-06-08');
+    const { body } = await manager.sendRequest('GET /club/bookings?date=2027-06-08');
 
     expect(body.bookings).toMatchObject([{ localDate: '2027-06-08', localStartTime: '09:00' }]);
   });

@@ -19,9 +19,12 @@ async function setUpSmtp() {
     api,
     proxy,
     messages,
-    requestCode: () => api.send('POST /auth/code', { email }),
+    requestCode: () => api.sendRequest('POST /auth/code', { email }),
     verifyReceivedCode: () =>
-      api.send('POST /auth/verify', { email, code: messages.at(-1)?.match(/code is (\d+)/)?.[1] }),
+      api.sendRequest('POST /auth/verify', {
+        email,
+        code: messages.at(-1)?.match(/code is (\d+)/)?.[1],
+      }),
   };
 }
 
@@ -73,7 +76,7 @@ test.each([
     const player = await api.signIn(`rejected${responseCode}@players.test`);
     const { body } = await player.bookSlot(courtId, TUESDAY_18H);
 
-    const response = await manager.send(`POST /club/bookings/${body.id}/cancel`, {
+    const response = await manager.sendRequest(`POST /club/bookings/${body.id}/cancel`, {
       reason: 'Rain',
     });
 

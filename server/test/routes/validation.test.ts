@@ -50,22 +50,25 @@ test.each<[route: string, field: string, body?: object]>([
   ['POST /club/transfer', 'email', {}],
 ])('%s with an invalid %s gets 400 and changes nothing', async (route, field, body) => {
   const { manager } = await setUpClub();
-  const previousClub = await manager.send('GET /club');
+  const previousClub = await manager.sendRequest('GET /club');
 
-  expect(await manager.send(route, body)).toEqual({
+  expect(await manager.sendRequest(route, body)).toEqual({
     status: 400,
     body: { code: 'invalid_request', message: expect.stringMatching(`\\b${field}\\b`) },
   });
-  expect(await manager.send('GET /club')).toEqual(previousClub);
+  expect(await manager.sendRequest('GET /club')).toEqual(previousClub);
 });
 
 test('a body over 256 kB gets 413 and changes nothing', async () => {
   const { manager } = await setUpClub();
 
-  const response = await manager.send('PUT /courts', { courts: [], padding: 'x'.repeat(262_144) });
+  const response = await manager.sendRequest('PUT /courts', {
+    courts: [],
+    padding: 'x'.repeat(262_144),
+  });
 
   expect(response).toMatchObject(buildError(413, 'payload_too_large'));
-  expect((await manager.send('GET /club')).body.courts).toHaveLength(1);
+  expect((await manager.sendRequest('GET /club')).body.courts).toHaveLength(1);
 });
 
 test('a body that is not JSON gets 400', async () => {
@@ -112,5 +115,5 @@ test.each([
   [`GET /clubs/${UNKNOWN_ID}/slots`, buildError(404, 'not_found')],
   ['GET /dev/mail', buildError(404, 'not_found')],
 ])('%s gets an error with a code', async (route, expectedError) => {
-  expect(await startApi().send(route)).toMatchObject(expectedError);
+  expect(await startApi().sendRequest(route)).toMatchObject(expectedError);
 });

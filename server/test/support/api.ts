@@ -22,15 +22,16 @@ export function startApi(overrides: Partial<ServerOptions> = {}) {
 
   function createClient(token?: string) {
     /** `route` is a method and a URL, such as 'GET /account'. */
-    async function send(route: string, payload?: object) {
+    async function sendRequest(route: string, payload?: object) {
       const [method, url] = route.split(' ') as [InjectOptions['method'], string];
       const headers = token ? { authorization: `Bearer ${token}` } : {};
       const response = await server.inject({ method, url, headers, payload });
       return { status: response.statusCode, body: response.body ? response.json() : undefined };
     }
     return {
-      send,
-      bookSlot: (courtId: string, start: string) => send('POST /bookings', { courtId, start }),
+      sendRequest,
+      bookSlot: (courtId: string, start: string) =>
+        sendRequest('POST /bookings', { courtId, start }),
     };
   }
 
@@ -45,7 +46,7 @@ export function startApi(overrides: Partial<ServerOptions> = {}) {
       now = new Date(instant);
     },
     async requestCode(email: string) {
-      await signedOutClient.send('POST /auth/code', { email });
+      await signedOutClient.sendRequest('POST /auth/code', { email });
       return mailer.findLatestMail(email)!.code!;
     },
     async signIn(email: string) {

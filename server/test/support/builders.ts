@@ -44,17 +44,17 @@ export async function addClub(api: Api, options: ClubOptions = {}) {
   const managerEmail = `${profile.name.toLowerCase()}@clubs.test`;
   const { id } = await createClub(api.storage, profile, managerEmail);
   const manager = await api.signIn(managerEmail);
-  const savedCourts: Court[] = (await manager.send('PUT /courts', { courts })).body.courts;
+  const savedCourts: Court[] = (await manager.sendRequest('PUT /courts', { courts })).body.courts;
 
   function setHours(newHours: typeof DEFAULT_HOURS) {
     const slotTemplates = savedCourts.flatMap((court) =>
       weekdays.map((weekday) => ({ courtId: court.id, weekday, ...newHours })),
     );
-    return manager.send('PUT /slot-templates', { slotTemplates });
+    return manager.sendRequest('PUT /slot-templates', { slotTemplates });
   }
 
   async function listSlots(date: string) {
-    const slots: Slot[] = (await api.send(`GET /clubs/${id}/slots?from=${date}`)).body.slots;
+    const slots: Slot[] = (await api.sendRequest(`GET /clubs/${id}/slots?from=${date}`)).body.slots;
     return slots.filter(({ localDate }) => localDate === date);
   }
 

@@ -11,7 +11,7 @@ export type ServerProcess = {
   url: string;
   child: ChildProcess;
   /** Sends SIGTERM and resolves to the exit code. */
-  stop: () => Promise<number | null>;
+  stopProcess: () => Promise<number | null>;
 };
 
 export function buildRelease(): void {
@@ -52,10 +52,10 @@ export async function startServerProcess(
     child.once('exit', (exitCode) => reject(new Error(`The server exited with code ${exitCode}`)));
   });
 
-  async function stop(): Promise<number | null> {
+  async function stopProcess(): Promise<number | null> {
     child.kill('SIGTERM');
     await exit;
     return child.exitCode;
   }
-  return { url, child, stop };
+  return { url, child, stopProcess };
 }
