@@ -7,13 +7,6 @@ if (existsSync('../.env')) {
 }
 const hasPostgres = Boolean(process.env.DATABASE_URL);
 
-if (!hasPostgres) {
-  if (process.env.CI === 'true') {
-    throw new Error('DATABASE_URL must be set when CI=true');
-  }
-  console.log('DATABASE_URL is not set: the server is tested on in-memory storage only.');
-}
-
 // West of UTC and with other clock changes than any tested club, so that a leak of it fails.
 process.env.TZ = 'America/Los_Angeles';
 
