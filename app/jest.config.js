@@ -18,6 +18,9 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
+  // A worker retains memory from each screen test file, and would reach Node's heap limit.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'logic',
