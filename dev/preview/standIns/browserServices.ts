@@ -13,10 +13,13 @@ export const browserDialogs: Dialogs = {
   confirm: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
 };
 
+/** The dev API is local, so a computer without any network can still reach it. */
+const hasStartedOffline = !navigator.onLine;
+
 export const browserNetwork: NetworkMonitor = {
   subscribe(listener) {
     const controller = new AbortController();
-    const notifyListener = (): void => listener(navigator.onLine);
+    const notifyListener = (): void => listener(navigator.onLine || hasStartedOffline);
     window.addEventListener('online', notifyListener, { signal: controller.signal });
     window.addEventListener('offline', notifyListener, { signal: controller.signal });
     notifyListener();
